@@ -1,0 +1,1 @@
+UNFOLD = {"SITE_TITLE": "Tarazu", "SITE_HEADER": "Tarazu"}

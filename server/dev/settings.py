@@ -1,0 +1,20 @@
+"""The production settings, on plain HTTP at loopback addresses and with the dev tools added."""
+
+from dev.environment import add_instance_suffix, set_default_environment
+
+set_default_environment(stack_name="tarazu_dev", object_store_port=9000)
+
+from config.settings import *
+
+DEBUG = True
+INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+ROOT_URLCONF = "dev.urls"
+
+DATABASES["default"]["NAME"] = add_instance_suffix(DATABASES["default"]["NAME"])
+
+SECURE_SSL_REDIRECT = False
+SESSION_COOKIE_SECURE = False
+CSRF_COOKIE_SECURE = False
+
+LOGGING["formatters"]["plain"] = {"format": "{levelname} {name} {message}", "style": "{"}
+LOGGING["handlers"]["console"]["formatter"] = "plain"

@@ -1,0 +1,15 @@
+from django.contrib.staticfiles.urls import staticfiles_urlpatterns
+from django.urls import path
+
+from config import urls as production_urls
+from dev.sms import list_messages
+
+urlpatterns = [
+    *production_urls.urlpatterns,
+    path("dev/sms", list_messages),
+    *staticfiles_urlpatterns(),
+]
+
+handler400 = production_urls.handler400
+handler404 = production_urls.handler404
+handler500 = production_urls.handler500

@@ -1,0 +1,52 @@
+import hashlib
+import secrets
+from datetime import timedelta
+
+from django.utils import timezone
+
+from tarazu.accounts.models import Token, User
+from tarazu.common.live_updates import publish_tokens_revoked
+
+TOKEN_IDLE_TIMEOUT = timedelta(days=30)
+# `last_used_at` is written at most this often, so that reads stay reads.
+LAST_USE_RESOLUTION = timedelta(hours=1)
+
+
+def hash_token_key(key: str) -> str:
+    return hashlib.sha256(key.encode()).hexdigest()
+
+
+def issue_token(*, user: User) -> str:
+    """Create a token and return its key, which cannot be read again."""
+    key = secrets.token_urlsafe(32)
+    Token.objects.create(digest=hash_token_key(key), user=user)
+    return key
+
+
+def authenticate_token(*, key: str) -> Token | None:
+    """Return the token for `key` and record its use, or None if it is expired or revoked."""
+    try:
+        token = Token.objects.select_related("user").get(digest=hash_token_key(key))
+    except Token.DoesNotExist:
+        return None
+    now = timezone.now()
+    idle_time = now - token.last_used_at
+    if idle_time >= TOKEN_IDLE_TIMEOUT or not token.user.is_active:
+        return None
+    if idle_time >= LAST_USE_RESOLUTION:
+        Token.objects.filter(digest=token.digest).update(last_used_at=now)
+    return token
+
+
+def revoke_token(*, token: Token) -> None:
+    token.delete()
+    publish_tokens_revoked(user_id=token.user_id)
+
+
+def revoke_all_tokens(*, user: User) -> None:
+    user.tokens.all().delete()
+    publish_tokens_revoked(user_id=user.id)
+
+
+def purge_expired_tokens() -> None:
+    Token.objects.filter(last_used_at__lte=timezone.now() - TOKEN_IDLE_TIMEOUT).delete()
