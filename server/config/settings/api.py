@@ -27,5 +27,6 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "tarazu.common.errors.ErrorCode",
         "Language": "tarazu.common.languages.Language",
+        "Unit": "tarazu.catalog.models.Unit",
     },
 }

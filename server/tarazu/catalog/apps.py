@@ -1,0 +1,13 @@
+from django.apps import AppConfig
+from django.db.models.signals import post_delete, post_save
+
+
+class CatalogConfig(AppConfig):
+    name = "tarazu.catalog"
+
+    def ready(self) -> None:
+        from tarazu.catalog.revisions import handle_catalog_write
+
+        for model_name in ("Category", "CategoryIcon", "RateItem"):
+            post_save.connect(handle_catalog_write, sender=self.get_model(model_name))
+            post_delete.connect(handle_catalog_write, sender=self.get_model(model_name))

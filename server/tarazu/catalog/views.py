@@ -1,0 +1,101 @@
+from uuid import UUID
+
+from django.http import HttpResponse, HttpResponseBase
+from django.shortcuts import get_object_or_404
+from django.utils.cache import get_conditional_response
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from tarazu.catalog.models import CategoryIcon, RateItem
+from tarazu.catalog.rendering import RenderedBody, render_categories, render_rates
+from tarazu.catalog.revisions import get_catalog_revision
+from tarazu.catalog.selectors import list_rate_history
+from tarazu.catalog.serializers import (
+    CategorySerializer,
+    RateHistoryPointSerializer,
+    RateItemSerializer,
+    RateQuerySerializer,
+)
+from tarazu.common.errors import ErrorCode
+from tarazu.common.schema import describe_errors
+
+
+def create_revalidated_response(request: Request, body: RenderedBody) -> HttpResponseBase:
+    """Answer with `body`, or with 304 if `If-None-Match` shows that the client has it."""
+    response = HttpResponse(
+        body.content,
+        content_type="application/json",
+        headers={"ETag": body.etag, "Cache-Control": "private, no-cache"},
+    )
+    return get_conditional_response(request, etag=body.etag, response=response) or response
+
+
+class CategoryListView(APIView):
+    @extend_schema(
+        operation_id="listCategories",
+        responses={
+            200: CategorySerializer(many=True),
+            **describe_errors(),
+        },
+    )
+    def get(self, request: Request) -> HttpResponseBase:
+        """List the active categories in display order. Supports `If-None-Match`."""
+        origin = f"{request.scheme}://{request.get_host()}"
+        body = render_categories(get_catalog_revision(), origin)
+        return create_revalidated_response(request, body)
+
+
+class CategoryIconView(APIView):
+    authentication_classes = ()
+    permission_classes = ()
+
+    @extend_schema(
+        operation_id="getCategoryIcon",
+        auth=[],
+        responses={
+            (200, "image/png"): OpenApiTypes.BINARY,
+            **describe_errors(ErrorCode.NOT_FOUND, is_public=True),
+        },
+    )
+    def get(self, request: Request, id: UUID) -> HttpResponse:
+        """Get the image behind a category's `iconUrl`. A new icon gets a new URL."""
+        icon = get_object_or_404(CategoryIcon, id=id)
+        return HttpResponse(
+            icon.content,
+            content_type="image/png",
+            headers={"Cache-Control": "public, max-age=31536000, immutable"},
+        )
+
+
+class RateListView(APIView):
+    @extend_schema(
+        operation_id="listRates",
+        parameters=[RateQuerySerializer],
+        responses={
+            200: RateItemSerializer(many=True),
+            **describe_errors(ErrorCode.VALIDATION_FAILED),
+        },
+    )
+    def get(self, request: Request) -> HttpResponseBase:
+        """List current rates by category and name. Supports `If-None-Match`."""
+        query = RateQuerySerializer(data=request.query_params)
+        query.is_valid(raise_exception=True)
+        body = render_rates(get_catalog_revision(), query.validated_data.get("categoryId"))
+        return create_revalidated_response(request, body)
+
+
+class RateHistoryView(APIView):
+    @extend_schema(
+        operation_id="getRateHistory",
+        responses={
+            200: RateHistoryPointSerializer(many=True),
+            **describe_errors(ErrorCode.NOT_FOUND),
+        },
+    )
+    def get(self, request: Request, id: UUID) -> Response:
+        """List one point for each of the last 30 days on which the item had a rate."""
+        item = get_object_or_404(RateItem.objects.filter_published(), id=id)
+        return Response(RateHistoryPointSerializer(list_rate_history(item), many=True).data)

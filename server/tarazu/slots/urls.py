@@ -1,0 +1,5 @@
+from django.urls import path
+
+from tarazu.slots.views import SlotListView
+
+urlpatterns = [path("slots", SlotListView.as_view())]
