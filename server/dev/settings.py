@@ -6,7 +6,7 @@ set_default_environment(stack_name="tarazu_dev", object_store_port=9000)
 
 from config.settings import *
 
-DEBUG = True
+# DEBUG stays off: its HTML error pages would replace the JSON errors that the app expects.
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 ROOT_URLCONF = "dev.urls"
 

@@ -6,7 +6,6 @@ set_default_environment(stack_name="tarazu_test", object_store_port=9002)
 
 from dev.settings import *
 
-DEBUG = False
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
 SMS_SENDER = "tarazu.notifications.tests.fakes.RecordingSmsSender"

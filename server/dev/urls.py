@@ -1,4 +1,4 @@
-from django.contrib.staticfiles.urls import staticfiles_urlpatterns
+from django.contrib.staticfiles.views import serve as serve_static_file
 from django.urls import path
 
 from config import urls as production_urls
@@ -7,7 +7,7 @@ from dev.sms import list_messages
 urlpatterns = [
     *production_urls.urlpatterns,
     path("dev/sms", list_messages),
-    *staticfiles_urlpatterns(),
+    path("static/<path:path>", serve_static_file, {"insecure": True}),
 ]
 
 handler400 = production_urls.handler400

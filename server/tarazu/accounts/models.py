@@ -81,6 +81,13 @@ class PhoneVerification(models.Model):
     def __str__(self) -> str:
         return f"Verification of the number ending in {self.phone[-4:]}"
 
+    def is_locked(self) -> bool:
+        return self.locked_until is not None and timezone.now() < self.locked_until
+
+    def has_live_pin(self) -> bool:
+        """Return whether an unexpired PIN was sent or is about to be."""
+        return self.pin_expires_at is not None and timezone.now() < self.pin_expires_at
+
 
 class RateLimitCounter(models.Model):
     """The times of the recent requests from one phone number or IP address."""

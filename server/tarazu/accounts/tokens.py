@@ -23,19 +23,20 @@ def issue_token(*, user: User) -> str:
     return key
 
 
-def authenticate_token(*, key: str) -> Token | None:
-    """Return the token for `key` and record its use, or None if it is expired or revoked."""
+def find_valid_token(*, key: str) -> Token | None:
+    """Return the token for `key` with its user, or None if it is expired or revoked."""
     try:
         token = Token.objects.select_related("user").get(digest=hash_token_key(key))
     except Token.DoesNotExist:
         return None
+    is_expired = timezone.now() - token.last_used_at >= TOKEN_IDLE_TIMEOUT
+    return token if token.user.is_active and not is_expired else None
+
+
+def record_token_use(*, token: Token) -> None:
     now = timezone.now()
-    idle_time = now - token.last_used_at
-    if idle_time >= TOKEN_IDLE_TIMEOUT or not token.user.is_active:
-        return None
-    if idle_time >= LAST_USE_RESOLUTION:
+    if now - token.last_used_at >= LAST_USE_RESOLUTION:
         Token.objects.filter(digest=token.digest).update(last_used_at=now)
-    return token
 
 
 def revoke_token(*, token: Token) -> None:

@@ -1,1 +1,10 @@
-urlpatterns = []
+from django.urls import path
+
+from tarazu.accounts import views
+
+urlpatterns = [
+    path("auth/request-code", views.RequestCodeView.as_view()),
+    path("auth/verify", views.VerifyCodeView.as_view()),
+    path("auth/sign-out", views.SignOutView.as_view()),
+    path("me", views.MeView.as_view()),
+]

@@ -14,6 +14,9 @@ class ApiErrorSerializer(serializers.Serializer[None]):
     message = serializers.CharField(help_text="Technical English, for logs.")
     attemptsRemaining = serializers.IntegerField(required=False)
     retryAfterSeconds = serializers.IntegerField(required=False)
+    hasLivePin = serializers.BooleanField(
+        required=False, help_text="With `rate_limited`: whether an earlier PIN still works."
+    )
 
     def get_fields(self) -> dict[str, serializers.Field]:  # type: ignore[type-arg]
         # As a class attribute, `fields` would shadow Serializer.fields.
