@@ -18,13 +18,10 @@ export interface Coordinates {
 }
 
 export type LocationFailure =
-  | 'permissionDenied'
-  | 'servicesDisabled'
-  | 'unavailable';
+  'permissionDenied' | 'servicesDisabled' | 'unavailable';
 
 export type LocationResult =
-  | { status: 'found'; coordinates: Coordinates }
-  | { status: LocationFailure };
+  { status: 'found'; coordinates: Coordinates } | { status: LocationFailure };
 
 export interface LocationService {
   /** Requests permission if needed, and retries once at low accuracy after a timeout. Never rejects. */

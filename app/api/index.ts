@@ -1,0 +1,17 @@
+export type { ClosedStatus } from './api';
+export {
+  api,
+  OPEN_ORDERS_FILTER,
+  useListClosedOrdersInfiniteQuery,
+} from './api';
+export * from './generated';
+export {
+  refreshAll,
+  refreshCatalog,
+  refreshOrder,
+  refreshOrders,
+} from './refresh';
+export { sessionExpired } from './requestActions';
+export type { RequestError, RequestErrorCode } from './requestError';
+export { toRequestError } from './requestError';
+export { uploadPhoto } from './uploadPhoto';

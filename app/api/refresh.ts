@@ -1,0 +1,93 @@
+import type { AppThunk } from '@app/redux/types';
+
+import { api, CLOSED_STATUSES, OPEN_ORDERS_FILTER } from './api';
+import type { OrderRow } from './generated';
+
+type RefreshThunk = AppThunk<Promise<void>>;
+
+const REFETCH = { forceRefetch: true, subscribe: false };
+const { endpoints } = api;
+
+/** Runs `thunks` after the running queries, whose responses may predate the change to be fetched. */
+export function refreshAfterChange(...thunks: RefreshThunk[]): RefreshThunk {
+  return async (dispatch, getState) => {
+    const { token } = getState().session;
+    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    if (getState().session.token === token) {
+      await Promise.all(thunks.map(thunk => dispatch(thunk)));
+    }
+  };
+}
+
+export function refreshCatalog(): RefreshThunk {
+  return async dispatch => {
+    await Promise.all([
+      dispatch(endpoints.listAreas.initiate(undefined, REFETCH)),
+      dispatch(endpoints.listCategories.initiate(undefined, REFETCH)),
+      dispatch(endpoints.listRates.initiate(undefined, REFETCH)),
+    ]);
+  };
+}
+
+export function refreshOrder(orderId: string): RefreshThunk {
+  return async dispatch => {
+    await dispatch(endpoints.getOrder.initiate(orderId, REFETCH));
+  };
+}
+
+/**
+ * Caches the details of `rows` for offline use, one at a time to leave a slow
+ * link to the seller. A closed order that is already cached cannot be stale.
+ */
+function cacheOrderDetails(rows: OrderRow[]): RefreshThunk {
+  return async (dispatch, getState) => {
+    const { token } = getState().session;
+    for (const row of rows) {
+      const state = getState();
+      if (
+        state.session.token !== token ||
+        !state.connection.isServerReachable
+      ) {
+        return;
+      }
+      const cachedStatus = endpoints.getOrder.select(row.id)(state).data
+        ?.status;
+      if (!CLOSED_STATUSES.some(status => status === cachedStatus)) {
+        await dispatch(refreshOrder(row.id));
+      }
+    }
+  };
+}
+
+/** Resolves when the lists are current. Their details are cached in the background. */
+export function refreshOrders(): RefreshThunk {
+  return async dispatch => {
+    const [openOrders, closedOrders] = await Promise.all([
+      dispatch(endpoints.listOrders.initiate(OPEN_ORDERS_FILTER, REFETCH)),
+      Promise.all(
+        CLOSED_STATUSES.map(status =>
+          dispatch(endpoints.listClosedOrders.initiate(status, REFETCH)),
+        ),
+      ),
+      dispatch(endpoints.getSummary.initiate(undefined, REFETCH)),
+    ]);
+    if (openOrders.isSuccess) {
+      const closedRows = closedOrders.flatMap(
+        ({ data }) => data?.pages[0]?.results ?? [],
+      );
+      dispatch(cacheOrderDetails([...openOrders.data.results, ...closedRows]));
+    }
+  };
+}
+
+export function refreshAll(): RefreshThunk {
+  return async dispatch => {
+    await Promise.all([
+      dispatch(refreshCatalog()),
+      dispatch(refreshOrders()),
+      dispatch(endpoints.listAddresses.initiate(undefined, REFETCH)),
+      dispatch(endpoints.getMe.initiate(undefined, REFETCH)),
+      dispatch(endpoints.getConfig.initiate(undefined, REFETCH)),
+    ]);
+  };
+}

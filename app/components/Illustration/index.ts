@@ -1,0 +1,2 @@
+export { IconIllustration } from './IconIllustration';
+export { ScrapIllustration } from './ScrapIllustration';

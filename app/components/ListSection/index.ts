@@ -1,0 +1,3 @@
+export { ListHeader } from './ListHeader';
+export { ListSection } from './ListSection';
+export { Separator } from './Separator';

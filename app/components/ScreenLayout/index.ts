@@ -1,0 +1,4 @@
+export { Footer } from './Footer';
+export { LargeTitle } from './LargeTitle';
+export { ScreenFrame } from './ScreenFrame';
+export { ScreenLayout } from './ScreenLayout';

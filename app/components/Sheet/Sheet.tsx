@@ -1,0 +1,137 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  Modal,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@app/components/Button';
+import { Footer } from '@app/components/ScreenLayout';
+import { Text } from '@app/components/Text';
+import { createStylesHook, radii, spacing } from '@app/theme';
+
+interface Props {
+  isVisible: boolean;
+  title: string;
+  headerAction?: ReactNode;
+  /** Stays fixed below the scrolling content. */
+  footer?: ReactNode;
+  /** Also called by a downward swipe, the backdrop and Android's back button. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet for choices. It is in a native modal, so it also covers modal screens on iOS. */
+export function Sheet({
+  isVisible,
+  title,
+  headerAction,
+  footer,
+  onDismiss,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = footer ? footerHeight : insets.bottom;
+  return (
+    <Modal
+      aria-label={title}
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onDismiss}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          maxDynamicContentSize={height - insets.top - spacing.xl}
+          backgroundComponent={null}
+          handleComponent={Handle}
+          onClose={onDismiss}
+          style={styles.sheet}
+        >
+          <BottomSheetScrollView
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: bottomPadding + spacing.lg },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="headline" style={styles.title}>
+                {title}
+              </Text>
+              {headerAction}
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onDismiss}
+              />
+            </View>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+        {footer ? (
+          <Footer onHeightChange={setFooterHeight}>{footer}</Footer>
+        ) : null}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  backdrop: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    borderTopLeftRadius: radii.large,
+    borderTopRightRadius: radii.large,
+    backgroundColor: colors.background,
+  },
+  handle: { alignItems: 'center', paddingVertical: spacing.sm },
+  handleBar: {
+    width: spacing.xxl,
+    height: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.secondaryText,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+  },
+  title: { flex: 1, paddingLeft: spacing.xs },
+}));

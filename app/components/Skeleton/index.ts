@@ -1,0 +1,3 @@
+export { Skeleton } from './Skeleton';
+export { SkeletonBlock } from './SkeletonBlock';
+export { SkeletonList } from './SkeletonList';

@@ -1,0 +1,3 @@
+export { SearchField } from './SearchField';
+export { TextField } from './TextField';
+export { TextInput } from './TextInput';

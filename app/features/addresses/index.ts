@@ -1,0 +1,2 @@
+export const AddressesScreen = (): null => null;
+export const AddressFormScreen = (): null => null;

@@ -1,0 +1,1 @@
+export const AreaSelectScreen = (): null => null;

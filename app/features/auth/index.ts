@@ -1,0 +1,3 @@
+export const PhoneEntryScreen = (): null => null;
+export const PinVerifyScreen = (): null => null;
+export { authSlice, storedAuthSchema } from './slice';

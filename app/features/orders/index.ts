@@ -1,0 +1,4 @@
+export const OrderDetailScreen = (): null => null;
+export const OrdersScreen = (): null => null;
+export const PhotoViewerScreen = (): null => null;
+export const ProblemReportScreen = (): null => null;

@@ -1,0 +1,3 @@
+export const DeletionPendingScreen = (): null => null;
+export const DeletionReceivedScreen = (): null => null;
+export const ProfileScreen = (): null => null;

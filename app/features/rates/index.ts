@@ -1,0 +1,2 @@
+export const RateListScreen = (): null => null;
+export const RateSearchScreen = (): null => null;

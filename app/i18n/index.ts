@@ -1,0 +1,7 @@
+export type { DateFormats } from './dateFormats';
+export {
+  useDateFormats,
+  useErrorMessage,
+  useLanguage,
+  useLocalizedName,
+} from './hooks';

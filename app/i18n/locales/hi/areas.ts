@@ -1,0 +1,4 @@
+import type { areas as source } from '../en/areas';
+import type { Translation } from '../types';
+
+export const areas: Translation<typeof source> = {};

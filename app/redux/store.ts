@@ -1,0 +1,62 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  isAnyOf,
+  type Store,
+} from '@reduxjs/toolkit';
+import {
+  PERSIST,
+  type Persistor,
+  persistStore,
+  REHYDRATE,
+  FLUSH,
+} from 'redux-persist';
+
+import { api, sessionExpired } from '@app/api';
+import { addCacheListeners } from '@app/api/cacheUpdates';
+import { addBookingListeners } from '@app/features/booking';
+
+import { createRootReducer } from './rootReducer';
+import { signedIn, signedOut } from './sessionSlice';
+import type { AppDispatch, RootState, StoreDependencies } from './types';
+
+export interface PersistedStore {
+  store: Store<RootState> & { dispatch: AppDispatch };
+  persistor: Persistor;
+}
+
+export function createPersistedStore(
+  dependencies: StoreDependencies,
+): PersistedStore {
+  const listeners = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreDependencies
+  >({ extra: dependencies });
+  addCacheListeners(listeners.startListening);
+  addBookingListeners(listeners.startListening);
+  // Sign-in also resets, in case the app was killed before the emptied cache was stored.
+  listeners.startListening({
+    matcher: isAnyOf(signedIn, signedOut, sessionExpired),
+    effect: (_action, { dispatch }) => {
+      dispatch(api.util.resetApiState());
+    },
+  });
+
+  const store = configureStore({
+    reducer: createRootReducer(dependencies.services.storage),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Immer already freezes the state, and scanning the cache on each action is slow.
+        immutableCheck: false,
+        serializableCheck: {
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE],
+          ignoreState: true,
+        },
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+  return { store, persistor: persistStore(store) };
+}
