@@ -6,6 +6,8 @@ urlpatterns = [
     path("", include("tarazu.areas.urls")),
     path("", include("tarazu.slots.urls")),
     path("", include("tarazu.catalog.urls")),
+    path("", include("tarazu.addresses.urls")),
+    path("", include("tarazu.orders.urls")),
     path("", include("tarazu.privacy.urls")),
     path("", include("tarazu.common.urls")),
     path("admin/", admin.site.urls),

@@ -27,6 +27,11 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "ErrorCode": "tarazu.common.errors.ErrorCode",
         "Language": "tarazu.common.languages.Language",
+        "Actor": "tarazu.orders.models.Actor",
+        "OrderEventType": "tarazu.orders.models.OrderEventType",
+        "OrderStatus": "tarazu.orders.models.OrderStatus",
+        "PaymentMethod": "tarazu.orders.models.PaymentMethod",
+        "ProblemType": "tarazu.orders.models.ProblemType",
         "Unit": "tarazu.catalog.models.Unit",
     },
 }

@@ -21,6 +21,8 @@ INSTALLED_APPS = [
     "tarazu.accounts",
     "tarazu.slots",
     "tarazu.catalog",
+    "tarazu.addresses",
+    "tarazu.orders",
     "tarazu.privacy",
 ]
 

@@ -1,0 +1,82 @@
+"""Drafts and the photos that are uploaded to them."""
+
+from datetime import timedelta
+from typing import IO
+from uuid import UUID
+
+from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
+from django.db import transaction
+from django.utils import timezone
+
+from tarazu.accounts.models import User
+from tarazu.addresses.services import lock_user
+from tarazu.common.errors import ErrorCode, ServiceError
+from tarazu.orders.images import process_photo
+from tarazu.orders.models import Order, OrderDraft, OrderPhoto, PhotoVariant
+
+MAX_DRAFTS_PER_DAY = 30
+MAX_UPLOADS_PER_DRAFT = 30
+
+
+@transaction.atomic
+def create_draft(*, user: User) -> OrderDraft:
+    require_no_deletion_request(lock_user(user_id=user.id))
+    recent_drafts = user.drafts.filter(created_at__gt=timezone.now() - timedelta(days=1))
+    if recent_drafts.count() >= MAX_DRAFTS_PER_DAY:
+        raise ServiceError(
+            ErrorCode.UPLOAD_LIMIT_REACHED,
+            f"User has created {MAX_DRAFTS_PER_DAY} drafts in the last 24 hours.",
+        )
+    return OrderDraft.objects.create(user=user)
+
+
+def upload_photo(*, user: User, draft_id: UUID, upload: IO[bytes]) -> OrderPhoto:
+    """Store `upload` and attach it to the draft. No lock is held while it is decoded or stored."""
+    _require_upload_allowed(user, draft_id)
+    processed = process_photo(upload)
+    photo = OrderPhoto.objects.create(width=processed.width, height=processed.height)
+    default_storage.save(photo.get_storage_key(), ContentFile(processed.content))
+    default_storage.save(
+        photo.get_storage_key(PhotoVariant.THUMBNAIL), ContentFile(processed.thumbnail_content)
+    )
+    with transaction.atomic():
+        # Submit or a parallel upload may have come first.
+        _require_upload_allowed(lock_user(user_id=user.id), draft_id)
+        photo.draft_id = draft_id
+        photo.save(update_fields=["draft"])
+    return photo
+
+
+def get_live_draft(*, user: User, draft_id: UUID) -> OrderDraft:
+    """Return the user's draft. A purged draft leaves no row, so an unknown id counts as expired."""
+    draft = OrderDraft.objects.filter(id=draft_id).first()
+    if draft is not None and draft.user_id != user.id:
+        raise ServiceError(ErrorCode.NOT_FOUND, f"Draft {draft_id} does not exist.")
+    if draft is None or draft.is_expired:
+        raise ServiceError(ErrorCode.DRAFT_EXPIRED, f"Draft {draft_id} has expired.")
+    return draft
+
+
+def get_submitted_order(*, user: User, draft_id: UUID) -> Order | None:
+    """Return the order that the draft became, if it has been submitted."""
+    order = Order.objects.filter(id=draft_id).first()
+    if order is not None and order.user_id != user.id:
+        raise ServiceError(ErrorCode.NOT_FOUND, f"Draft {draft_id} does not exist.")
+    return order
+
+
+def require_no_deletion_request(user: User) -> None:
+    if user.deletion_requested_at is not None:
+        raise ServiceError(ErrorCode.DELETION_PENDING, "User has a pending deletion request.")
+
+
+def _require_upload_allowed(user: User, draft_id: UUID) -> None:
+    require_no_deletion_request(user)
+    if get_submitted_order(user=user, draft_id=draft_id) is not None:
+        raise ServiceError(ErrorCode.DRAFT_ALREADY_SUBMITTED, f"Draft {draft_id} is an order.")
+    if get_live_draft(user=user, draft_id=draft_id).photos.count() >= MAX_UPLOADS_PER_DRAFT:
+        raise ServiceError(
+            ErrorCode.UPLOAD_LIMIT_REACHED,
+            f"Draft {draft_id} already has {MAX_UPLOADS_PER_DRAFT} uploads.",
+        )
