@@ -1,0 +1,48 @@
+:root {
+  --status-bar-height: 40px;
+  --navigation-bar-height: 20px;
+}
+
+/*
+ * A page cannot set env(safe-area-inset-*), so this sets the padding of the
+ * element through which react-native-safe-area-context measures those values.
+ */
+body:has(.status-bar) > [style*='safe-area-inset-top'] {
+  padding-top: var(--status-bar-height) !important;
+  padding-bottom: var(--navigation-bar-height) !important;
+}
+
+.status-bar,
+.navigation-bar {
+  position: fixed;
+  z-index: 10000;
+  display: flex;
+  align-items: center;
+  color: #fff;
+  inset-inline: 0;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.status-bar {
+  top: 0;
+  justify-content: space-between;
+  height: var(--status-bar-height);
+  padding: 0 26px;
+  font-size: 14px;
+  font-weight: 500;
+}
+
+.navigation-bar {
+  bottom: 0;
+  justify-content: center;
+  height: var(--navigation-bar-height);
+
+  &::before {
+    width: 108px;
+    height: 4px;
+    border-radius: 2px;
+    background: currentcolor;
+    content: '';
+  }
+}

@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <link rel="icon" href="data:," />
+    <title>Tarazu</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <div id="splash"></div>
+    <script type="module" src="./renderApp.tsx"></script>
+  </body>
+</html>

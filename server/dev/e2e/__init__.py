@@ -1,0 +1,1 @@
+"""The interface through which the Playwright tests arrange server state."""
