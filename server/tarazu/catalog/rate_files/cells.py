@@ -45,7 +45,7 @@ def clean_text(value: object) -> str:
 
 def normalize_name(name: str) -> str:
     """Return the form in which two spellings of one name are equal."""
-    return unicodedata.normalize("NFKC", " ".join(name.split())).casefold()
+    return unicodedata.normalize("NFKC", clean_text(name)).casefold()
 
 
 def parse_unit(text: str) -> Unit:

@@ -118,7 +118,7 @@ def _iterate_values(sheet: openpyxl.worksheet.worksheet.Worksheet) -> Iterator[R
 
 
 def _get_column(heading: object) -> str | None:
-    return COLUMNS_BY_HEADING.get(re.sub(r"[\W_]", "", normalize_name(clean_text(heading))))
+    return COLUMNS_BY_HEADING.get(re.sub(r"[\W_]", "", normalize_name(str(heading))))
 
 
 def _is_header_row(row: Row) -> bool:

@@ -9,7 +9,7 @@ from django.core.exceptions import ValidationError
 from import_export import fields, resources, widgets
 
 from tarazu.catalog.models import Category, RateItem
-from tarazu.catalog.rate_files.cells import normalize_name, parse_rate, parse_unit
+from tarazu.catalog.rate_files.cells import clean_text, normalize_name, parse_rate, parse_unit
 from tarazu.catalog.rate_files.preview import ImportedRate
 from tarazu.catalog.rate_files.reading import OPTIONAL_COLUMNS, REQUIRED_COLUMNS, ROW_NUMBER_COLUMN
 from tarazu.common.spreadsheets import escape_cell
@@ -110,8 +110,12 @@ class RateItemResource(resources.ModelResource):
         self, instance: RateItem, new: bool, row: CellRow, **kwargs: object
     ) -> None:
         if not new:
-            # Matching ignores case, and the file's case must not rename the item.
+            # A difference in case or spacing alone is not an edit.
             row["item"] = instance.name
+            for column in OPTIONAL_COLUMNS:
+                stored_text = self.fields[column].get_value(instance)
+                if row.get(column) == clean_text(stored_text):
+                    row[column] = stored_text
         self.imported_rates.append(ImportedRate.capture(row[ROW_NUMBER_COLUMN], instance, new))
 
     def do_instance_save(self, instance: RateItem, is_create: bool) -> None:

@@ -1,3 +1,5 @@
+import io
+import sys
 from pathlib import Path
 from typing import Any
 
@@ -18,6 +20,9 @@ class Command(BaseCommand):
         parser.add_argument("--dry-run", action="store_true", help="Print changes; save nothing.")
 
     def handle(self, *args: object, **options: Any) -> None:
+        if isinstance(sys.stdout, io.TextIOWrapper):
+            # The report has ₹ and Hindi, which the locale of a cron job may be unable to encode.
+            sys.stdout.reconfigure(encoding="utf-8")
         path: Path = options["file"]
         try:
             with path.open("rb") as file:
