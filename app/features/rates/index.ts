@@ -1,2 +1,3 @@
 export const RateListScreen = (): null => null;
 export const RateSearchScreen = (): null => null;
+export { useRateRange } from './hooks/useRateRange';
