@@ -4,7 +4,7 @@ import type { AppThunk, StartAppListening } from '@app/redux/types';
 
 import { api, OPEN_ORDERS_FILTER } from './api';
 import type { Address, Order } from './generated';
-import { refreshAfterChange, refreshOrder, refreshOrders } from './refresh';
+import { refreshAfterChange, refreshOrders } from './refresh';
 import { toOrderRow } from './toOrderRow';
 
 const { endpoints, util } = api;
@@ -23,6 +23,7 @@ function upsertById<Item extends { id: string }>(
   }
 }
 
+/** Moves `order` into the list of its status, and replaces its detail. */
 function storeOrder(order: Order): AppThunk {
   return dispatch => {
     const { status } = order;
@@ -80,19 +81,21 @@ export function addCacheListeners(startListening: StartAppListening): void {
     endpoints.createOrder.matchFulfilled,
     endpoints.rescheduleOrder.matchFulfilled,
     endpoints.cancelOrder.matchFulfilled,
+    endpoints.createProblemReport.matchFulfilled,
   );
   startListening({
-    predicate: isOrderSaved,
+    matcher: isOrderSaved,
     effect: ({ payload }, { dispatch }) => {
       dispatch(storeOrder(payload));
     },
   });
 
+  const isAddressSaved = isAnyOf(
+    endpoints.createAddress.matchFulfilled,
+    endpoints.updateAddress.matchFulfilled,
+  );
   startListening({
-    predicate: isAnyOf(
-      endpoints.createAddress.matchFulfilled,
-      endpoints.updateAddress.matchFulfilled,
-    ),
+    matcher: isAddressSaved,
     effect: ({ payload }, { dispatch }) => {
       dispatch(
         updateAddresses(addresses => {
@@ -122,11 +125,5 @@ export function addCacheListeners(startListening: StartAppListening): void {
     ),
     effect: (_action, { dispatch }) =>
       dispatch(refreshAfterChange(refreshOrders())),
-  });
-
-  startListening({
-    matcher: endpoints.createProblemReport.matchFulfilled,
-    effect: ({ meta }, { dispatch }) =>
-      dispatch(refreshAfterChange(refreshOrder(meta.arg.originalArgs.id))),
   });
 }

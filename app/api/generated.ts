@@ -224,7 +224,7 @@ export type RequestDeletionApiArg = void;
 export type WithdrawDeletionApiResponse = /** status 200  */ User;
 export type WithdrawDeletionApiArg = void;
 export type GetDataExportApiResponse = /** status 200  */ {
-  [key: string]: any;
+  [key: string]: unknown;
 };
 export type GetDataExportApiArg = void;
 export type GetSummaryApiResponse = /** status 200  */ Summary;

@@ -102,8 +102,8 @@ export async function sendRequest(
         Authorization: session.token ? `Bearer ${session.token}` : undefined,
       },
     });
-  } catch (error) {
-    return handleTransportError(error, dispatch);
+  } catch (transportError) {
+    return handleTransportError(transportError, dispatch);
   }
 
   if (getState().session.token !== session.token) {

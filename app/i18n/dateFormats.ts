@@ -1,5 +1,7 @@
 import 'dayjs/locale/hi';
 
+import dayjs from 'dayjs';
+import updateLocale from 'dayjs/plugin/updateLocale';
 import type { TFunction } from 'i18next';
 
 import type { Language } from '@app/api';
@@ -8,6 +10,13 @@ import {
   type Instant,
   toIndiaTime,
 } from '@app/utils/indiaTime';
+
+dayjs.extend(updateLocale);
+// dayjs misspells Thursday.
+dayjs.updateLocale('hi', {
+  weekdays: 'रविवार सोमवार मंगलवार बुधवार गुरुवार शुक्रवार शनिवार'.split(' '),
+  weekdaysShort: 'रवि सोम मंगल बुध गुरु शुक्र शनि'.split(' '),
+});
 
 /** All results are in India Standard Time. Dates outside the current year include it. */
 export interface DateFormats {

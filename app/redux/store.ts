@@ -5,11 +5,11 @@ import {
   type Store,
 } from '@reduxjs/toolkit';
 import {
+  FLUSH,
   PERSIST,
   type Persistor,
   persistStore,
   REHYDRATE,
-  FLUSH,
 } from 'redux-persist';
 
 import { api, sessionExpired } from '@app/api';

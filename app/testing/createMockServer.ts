@@ -52,6 +52,7 @@ export function createMockServer(
 ): MockAdapter {
   httpClient.interceptors.response.use(response => ({
     ...response,
+    data: response.data ?? '',
     headers: {
       'content-type': 'application/json',
       date: new Date(Date.now() + clockOffsetMs).toUTCString(),

@@ -1,0 +1,78 @@
+import {
+  cancelledOrder,
+  completedOrder,
+  pendingOrder,
+} from '@app/testing/fixtures';
+import { startStore } from '@app/testing/startStore';
+
+import { api, OPEN_ORDERS_FILTER, refreshOrders } from '.';
+import { startSynchronization } from './synchronize';
+
+const { getOrder, listOrders, listRates } = api.endpoints;
+
+async function synchronize(orders) {
+  const runtime = await startStore({ data: { orders } });
+  runtime.store.dispatch(startSynchronization('token-1'));
+  await jest.advanceTimersByTimeAsync(100);
+  return runtime;
+}
+
+test('caches the details of orders that were never opened', async () => {
+  const { store } = await synchronize([pendingOrder, completedOrder]);
+
+  expect(getOrder.select(completedOrder.id)(store.getState()).data).toEqual(
+    completedOrder,
+  );
+});
+
+test("does not fetch a closed order's detail twice", async () => {
+  const { store, server } = await synchronize([cancelledOrder]);
+
+  await store.dispatch(refreshOrders());
+  await jest.advanceTimersByTimeAsync(100);
+
+  const requests = server.history.get.filter(
+    ({ url }) => url === `/orders/${cancelledOrder.id}`,
+  );
+  expect(requests).toHaveLength(1);
+});
+
+test('refetches an order that changed while no screen showed it', async () => {
+  const { store, data, sendLiveEvent } = await synchronize([pendingOrder]);
+  data.orders = [{ ...pendingOrder, status: 'confirmed' }];
+
+  sendLiveEvent({ type: 'order.changed', orderId: pendingOrder.id });
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getOrder.select(pendingOrder.id)(store.getState()).data.status).toBe(
+    'confirmed',
+  );
+});
+
+test('catches up on missed events after reconnecting', async () => {
+  const { store, data, sendLiveEvent } = await synchronize([pendingOrder]);
+  data.orders = [];
+
+  sendLiveEvent({ type: 'authenticated' });
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(
+    listOrders.select(OPEN_ORDERS_FILTER)(store.getState()).data.results,
+  ).toEqual([]);
+});
+
+test('refetches after an event that arrives during an older request', async () => {
+  const { store, server, data, sendLiveEvent } = await synchronize([]);
+  server.onGet('/rates').reply(() => {
+    const reply = [200, data.rates];
+    return new Promise(resolve => setTimeout(resolve, 1_000, reply));
+  });
+  sendLiveEvent({ type: 'rates.changed' });
+  await jest.advanceTimersByTimeAsync(100);
+
+  data.rates = [{ ...data.rates[0], rateInr: 99 }];
+  sendLiveEvent({ type: 'rates.changed' });
+  await jest.advanceTimersByTimeAsync(3_000);
+
+  expect(listRates.select()(store.getState()).data).toEqual(data.rates);
+});
