@@ -88,6 +88,13 @@ module.exports = [
     plugins: { i18next },
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...['formatToParts', 'groupBy', 'toSorted'].map(property => ({
+          property,
+          message: 'Hermes lacks it, although Node and browsers have it.',
+        })),
+      ],
       'i18next/no-literal-string': [
         'error',
         {
