@@ -1,1 +1,16 @@
-export const slots = {};
+export const slots = {
+  title: 'Pick a time',
+  days: 'Day',
+  dayTemplate: 'dddd, D MMMM',
+  dayWithoutSlots: '{{day}}, no free times',
+  openCalendar: 'Pick from calendar',
+  full: 'Full',
+  past: 'Too late to book',
+  remaining_one: '{{count}} left',
+  remaining_other: '{{count}} left',
+  changeHint: 'You can change or cancel until 2 hours before.',
+  dayUnavailable: 'No times are free on this day. Try another day.',
+  weekUnavailable: 'The next 7 days are fully booked. A new day opens tonight.',
+  choose: 'Choose {{weekday}}, {{time}}',
+  chooseDisabled: 'Choose a time',
+};

@@ -1,0 +1,2 @@
+export { SlotPickerSheet } from './components/SlotPickerSheet';
+export { findWeeklySlot } from './availability';
