@@ -19,6 +19,7 @@ function defineServerProcess(name: string, ...commands: string[]) {
     cwd: 'server',
     env: {
       DJANGO_SETTINGS_MODULE: 'dev.e2e_settings',
+      LOG_LEVEL: 'WARNING',
       // A slot is full only when a test fills it.
       DEFAULT_SLOT_CAPACITY: '1000',
     },

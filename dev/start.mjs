@@ -1,7 +1,6 @@
 // `npm run dev`: checks the prerequisites, then runs every development process.
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync } from 'node:fs';
-
 import { concurrently } from 'concurrently';
 
 import { getCacheDirectory, HOST, PORTS } from './instance.mjs';

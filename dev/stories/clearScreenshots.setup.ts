@@ -1,5 +1,4 @@
 import { rm } from 'node:fs/promises';
-
 import { test } from '@playwright/test';
 
 import { SCREENSHOT_DIRECTORY } from './screenshotFiles';

@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-
 import type { APIRequestContext } from '@playwright/test';
 
 import type { Address, Area, Category, Order, OrderPage } from '@app/api';

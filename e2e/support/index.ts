@@ -12,8 +12,8 @@ import {
 } from './slots';
 import { SmsInbox } from './SmsInbox';
 
-export { expect } from '@playwright/test';
 export { getSlotTime } from './slots';
+export { expect } from '@playwright/test';
 
 interface Fixtures {
   /** A 10-digit number that no other test uses. */
@@ -28,7 +28,6 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   phone: ({}, provide) => provide(generatePhone()),
   device: ({ page }, provide) => provide(new Device(page)),
   server: ({ request }, provide) => provide(new Server(request)),
