@@ -1,7 +1,7 @@
 // Renders every launcher icon and splash image from assets/logo.svg.
+import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
 import path from 'node:path';
-
 import sharp from 'sharp';
 
 const LOGO_PATH = 'assets/logo.svg';

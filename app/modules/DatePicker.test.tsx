@@ -1,6 +1,6 @@
+import { Platform } from 'react-native';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { DatePicker } from './DatePicker';
 

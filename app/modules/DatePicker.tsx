@@ -1,7 +1,7 @@
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { Platform } from 'react-native';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useEffect, useMemo, useRef } from 'react';
-import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import type { DatePickerProps } from '@app/services/types';
@@ -14,7 +14,7 @@ export function DatePicker({
   language,
   onSelect,
   onDismiss,
-}: DatePickerProps) {
+}: DatePickerProps): ReactElement {
   const theme = useTheme();
 
   // The Android dialog reopens at `value` whenever a handler's identity changes,

@@ -1,6 +1,6 @@
-import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { AppState } from 'react-native';
+import { act, render } from '@testing-library/react-native';
 import {
   Camera,
   usePhotoOutput,

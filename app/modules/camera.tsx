@@ -1,4 +1,8 @@
-import { useImperativeHandle, useSyncExternalStore } from 'react';
+import {
+  type ReactElement,
+  useImperativeHandle,
+  useSyncExternalStore,
+} from 'react';
 import { AppState } from 'react-native';
 import {
   Camera,
@@ -14,7 +18,12 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-function Viewfinder({ ref, isActive, onError, style }: ViewfinderProps) {
+function Viewfinder({
+  ref,
+  isActive,
+  onError,
+  style,
+}: ViewfinderProps): ReactElement {
   const isInForeground = useSyncExternalStore(
     subscribeToAppState,
     () => AppState.currentState === 'active',

@@ -1,8 +1,8 @@
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import Geolocation, {
   type GeolocationError,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import type {
   LocationFailure,

@@ -1,5 +1,4 @@
 import { Directory, Paths } from 'expo-file-system';
-import NativeFormData from 'react-native/Libraries/Network/FormData';
 
 import { photoFiles } from './photoFiles';
 
@@ -226,18 +225,16 @@ describe('source files', () => {
 
 describe('stored photos', () => {
   test('creates a multipart part with uri, name and type', async () => {
-    jest
-      .spyOn(global, 'FormData')
-      .mockImplementationOnce(() => new NativeFormData());
+    const append = jest.spyOn(FormData.prototype, 'append');
     const fileName = await savePhoto();
 
-    expect(photoFiles.createUploadBody(fileName).getAll('photo')).toEqual([
-      {
-        uri: photoFiles.getPhotoUri(fileName),
-        name: fileName,
-        type: 'image/jpeg',
-      },
-    ]);
+    photoFiles.createUploadBody(fileName);
+
+    expect(append).toHaveBeenCalledWith('photo', {
+      uri: photoFiles.getPhotoUri(fileName),
+      name: fileName,
+      type: 'image/jpeg',
+    });
   });
 
   test('deletePhoto deletes only the named photo', async () => {
