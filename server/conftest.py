@@ -2,6 +2,7 @@ import pytest
 from django.conf import settings
 from django.core.files.storage import default_storage
 from django.test import override_settings
+from django.utils import timezone
 from hypothesis import settings as hypothesis_settings
 from rest_framework.test import APIClient
 
@@ -61,3 +62,10 @@ def api_client(seller, create_api_client):
 @pytest.fixture
 def anonymous_client(db):
     return APIClient()
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Stops the clock at the current time. Move it with `clock.shift(timedelta(...))`."""
+    time_machine.move_to(timezone.now(), tick=False)
+    return time_machine

@@ -30,11 +30,12 @@ MIDDLEWARE = [
     "tarazu.common.middleware.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "tarazu.common.middleware.PageSessionMiddleware",
-    "tarazu.common.middleware.PageCommonMiddleware",
-    "tarazu.common.middleware.PageCsrfViewMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
     "tarazu.common.middleware.PageAuthenticationMiddleware",
     "tarazu.common.middleware.PageMessageMiddleware",
-    "tarazu.common.middleware.PageXFrameOptionsMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "tarazu.common.middleware.NoStoreMiddleware",
 ]
 
 # Paths that serve HTML. Every other path is the API, which skips the Page* middleware.

@@ -23,11 +23,43 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_TIMEZONE = TIME_ZONE
 
-CELERY_BEAT_SCHEDULE = {}
+# `expires` drops the runs that pile up while no worker is running.
+CELERY_BEAT_SCHEDULE = {
+    "sweep-outbox": {
+        "task": "tarazu.notifications.tasks.sweep_outbox",
+        "schedule": 10,
+        "options": {"expires": 10},
+    },
+    "send-pickup-reminders": {
+        "task": "tarazu.orders.tasks.send_pickup_reminders",
+        "schedule": crontab(minute="*/5"),
+        "options": {"expires": 300},
+    },
+    "purge-expired-credentials": {
+        "task": "tarazu.accounts.tasks.purge_expired_credentials",
+        "schedule": crontab(minute=10),
+    },
+    "purge-expired-drafts": {
+        "task": "tarazu.orders.tasks.purge_expired_drafts",
+        "schedule": crontab(minute=20),
+    },
+    "purge-old-sms": {
+        "task": "tarazu.notifications.tasks.purge_old_sms",
+        "schedule": crontab(minute=30),
+    },
+    # Hourly, so that a failed run has many retries before the 30 days are up.
+    "erase-overdue-users": {
+        "task": "tarazu.privacy.tasks.erase_overdue_users",
+        "schedule": crontab(minute=40),
+    },
+}
 
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, **_redis_timeouts}], "prefix": REDIS_KEY_PREFIX},
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, **_redis_timeouts}],
+            "prefix": REDIS_KEY_PREFIX,
+        },
     },
 }

@@ -15,7 +15,7 @@ DELETION_PERIOD = timedelta(days=30)
 class User(UuidModel, AbstractUser):
     """A seller, who has only a phone number, or a staff member, who has only a username."""
 
-    username = models.CharField(  # type: ignore[assignment]
+    username = models.CharField(  # type: ignore[assignment]  # noqa: DJ001
         max_length=150, unique=True, null=True, validators=[AbstractUser.username_validator]
     )
     phone = models.CharField(max_length=13, unique=True, null=True, blank=True)

@@ -63,7 +63,11 @@ def request_pin(*, phone: str, language: str) -> None:
 
     expires_at = timezone.now() + PIN_LIFETIME
     message = queue_sms(
-        phone=phone, template=SmsTemplate.PIN, language=language, variables={}, expires_at=expires_at
+        phone=phone,
+        template=SmsTemplate.PIN,
+        language=language,
+        variables={},
+        expires_at=expires_at,
     )
     verification.sms_message_id = message.id
     verification.pin_hashes = []

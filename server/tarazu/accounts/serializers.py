@@ -15,7 +15,9 @@ class UserSerializer(serializers.Serializer[User]):
     language = serializers.ChoiceField(Language.choices)
     deletionRequestedAt = serializers.DateTimeField(source="deletion_requested_at", allow_null=True)
     deletionDueAt = serializers.DateTimeField(
-        source="deletion_due_at", allow_null=True, help_text="When the data is erased at the latest."
+        source="deletion_due_at",
+        allow_null=True,
+        help_text="When the data is erased at the latest.",
     )
 
 

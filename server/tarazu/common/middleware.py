@@ -10,9 +10,6 @@ from django.contrib.auth.middleware import AuthenticationMiddleware
 from django.contrib.messages.middleware import MessageMiddleware
 from django.contrib.sessions.middleware import SessionMiddleware
 from django.http import HttpRequest, HttpResponseBase
-from django.middleware.clickjacking import XFrameOptionsMiddleware
-from django.middleware.common import CommonMiddleware
-from django.middleware.csrf import CsrfViewMiddleware
 from django.utils.deprecation import MiddlewareMixin
 
 from tarazu.common.logs import current_request_id
@@ -51,6 +48,16 @@ class RequestLogMiddleware:
         return response
 
 
+class NoStoreMiddleware(MiddlewareMixin):
+    """Keeps a response out of every HTTP cache, unless its view has set Cache-Control."""
+
+    def process_response(
+        self, request: HttpRequest, response: HttpResponseBase
+    ) -> HttpResponseBase:
+        response.setdefault("Cache-Control", "no-store")
+        return response
+
+
 class PageOnlyMixin(MiddlewareMixin):
     """Skips a middleware on API requests, which have no cookies and serve no HTML."""
 
@@ -64,21 +71,9 @@ class PageSessionMiddleware(PageOnlyMixin, SessionMiddleware):
     pass
 
 
-class PageCommonMiddleware(PageOnlyMixin, CommonMiddleware):
-    pass
-
-
-class PageCsrfViewMiddleware(PageOnlyMixin, CsrfViewMiddleware):
-    pass
-
-
 class PageAuthenticationMiddleware(PageOnlyMixin, AuthenticationMiddleware):
     pass
 
 
 class PageMessageMiddleware(PageOnlyMixin, MessageMiddleware):
-    pass
-
-
-class PageXFrameOptionsMiddleware(PageOnlyMixin, XFrameOptionsMiddleware):
     pass

@@ -3,9 +3,8 @@ from unfold.decorators import display
 
 from tarazu.common.admin import ReadOnlyModelAdmin
 from tarazu.notifications.models import SmsMessage, SmsStatus
-from tarazu.notifications.texts import render_text
+from tarazu.notifications.texts import render_stored_text
 
-HIDDEN_PIN = "••••••"
 STATUS_COLORS = {
     SmsStatus.PENDING: "warning",
     SmsStatus.SENT: "success",
@@ -37,5 +36,4 @@ class SmsMessageAdmin(ReadOnlyModelAdmin):
 
     @display(description="Text")
     def get_text(self, message: SmsMessage) -> str:
-        variables = {**message.variables, "pin": HIDDEN_PIN}
-        return render_text(template=message.template, language=message.language, variables=variables)
+        return render_stored_text(message)

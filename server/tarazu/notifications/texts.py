@@ -4,10 +4,11 @@ from datetime import datetime
 from decimal import Decimal
 
 from django.conf import settings
-from django.utils import dateformat, numberformat, timezone, translation
+from django.utils import dateformat, timezone, translation
 
 from tarazu.common.languages import Language
-from tarazu.notifications.models import SmsTemplate
+from tarazu.common.money import format_inr
+from tarazu.notifications.models import SmsMessage, SmsTemplate
 
 # English texts say "Rs": ₹ is outside the GSM alphabet and would cut a part to 70 characters.
 TEXTS: dict[str, dict[str, str]] = {
@@ -60,6 +61,12 @@ def render_text(*, template: str, language: str, variables: dict[str, str]) -> s
     return TEXTS[template][language].format_map(variables)
 
 
+def render_stored_text(message: SmsMessage) -> str:
+    """Return the message's text, with dots for a PIN, which is not stored."""
+    variables = {**message.variables, "pin": "••••••"}
+    return render_text(template=message.template, language=message.language, variables=variables)
+
+
 def get_dlt_template_id(*, template: str, language: str) -> str | None:
     template_ids: dict[str, str] = settings.SMS_DLT_TEMPLATE_IDS
     return template_ids.get(f"{template}.{language}")
@@ -67,18 +74,10 @@ def get_dlt_template_id(*, template: str, language: str) -> str | None:
 
 def format_variable(value: SmsVariable, language: str) -> str:
     if isinstance(value, Decimal):
-        return format_amount(value)
+        return format_inr(value).removeprefix("₹")
     if isinstance(value, datetime):
         return format_slot_start(value, language)
     return value
-
-
-def format_amount(amount: Decimal) -> str:
-    """Return `amount` with Indian digit grouping, and with paise only if there are some."""
-    text = numberformat.format(
-        amount, ".", 2, grouping=(3, 2, 0), thousand_sep=",", force_grouping=True
-    )
-    return text.removesuffix(".00")
 
 
 def format_slot_start(slot_start: datetime, language: str) -> str:

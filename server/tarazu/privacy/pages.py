@@ -8,7 +8,6 @@ from django.core.exceptions import ValidationError
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect, render
 from django.utils import translation
-from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_http_methods, require_safe
 
 from tarazu.accounts import pins
@@ -26,7 +25,6 @@ def show_notice(request: HttpRequest) -> HttpResponse:
     return render_page(request, f"notice_{get_page_language(request)}")
 
 
-@never_cache
 @require_http_methods(["GET", "HEAD", "POST"])
 def handle_phone_step(request: HttpRequest) -> HttpResponse:
     if request.method != "POST":
@@ -50,7 +48,6 @@ def handle_phone_step(request: HttpRequest) -> HttpResponse:
     return render_page(request, "delete_pin", phone=phone)
 
 
-@never_cache
 def handle_pin_step(request: HttpRequest) -> HttpResponse:
     try:
         phone = clean_phone(request.POST.get("phone", ""))
@@ -68,9 +65,8 @@ def handle_pin_step(request: HttpRequest) -> HttpResponse:
 
     # Only now, with the number verified, may the page say whether it has an account.
     seller = User.objects.filter(phone=phone).first()
-    if seller:
-        request_deletion(user=seller)
-    return render_page(request, "delete_done", due_at=seller.deletion_due_at if seller else None)
+    due_at = request_deletion(user_id=seller.id).deletion_due_at if seller else None
+    return render_page(request, "delete_done", due_at=due_at)
 
 
 def describe_error(request: HttpRequest, error: ServiceError) -> str:
@@ -80,9 +76,11 @@ def describe_error(request: HttpRequest, error: ServiceError) -> str:
 
 
 def get_page_language(request: HttpRequest) -> str:
-    """Return the language in the `lang` parameter, or else the browser's."""
-    language = request.GET.get("lang", "")
-    return language if language in Language.values else translation.get_language_from_request(request)
+    """Return the language in the `language` parameter, or else the browser's."""
+    language = request.GET.get("language", "")
+    if language in Language.values:
+        return language
+    return translation.get_language_from_request(request)
 
 
 def get_texts(request: HttpRequest) -> dict[str, str]:
@@ -100,6 +98,4 @@ def render_page(request: HttpRequest, name: str, **context: object) -> HttpRespo
         "support_email": settings.SUPPORT_EMAIL,
     }
     with translation.override(language):
-        response = render(request, f"privacy/{name}.html", context)
-    response["Vary"] = "Accept-Language"
-    return response
+        return render(request, f"privacy/{name}.html", context)

@@ -11,13 +11,14 @@ from tarazu.accounts.serializers import UserSerializer
 from tarazu.accounts.views import get_seller
 from tarazu.common.schema import describe_errors
 from tarazu.common.views import PublicApiView
+from tarazu.orders.photo_urls import PhotoUrlBuilder
 from tarazu.privacy import services
 from tarazu.privacy.export import build_data_export
 
 
 class ConfigSerializer(serializers.Serializer[None]):
     supportPhone = serializers.CharField(help_text="E.164.")
-    privacyPolicyUrl = serializers.URLField(help_text="Append `?lang=hi` for Hindi.")
+    privacyPolicyUrl = serializers.URLField(help_text="Append `?language=hi` for Hindi.")
 
 
 class ConfigView(PublicApiView):
@@ -36,8 +37,7 @@ class DeletionView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Request erasure, revoke every token, and cancel the orders that can still be changed."""
-        seller = get_seller(request)
-        services.request_deletion(user=seller)
+        seller = services.request_deletion(user_id=get_seller(request).id)
         return Response(UserSerializer(seller).data)
 
     @extend_schema(
@@ -45,8 +45,7 @@ class DeletionView(APIView):
     )
     def delete(self, request: Request) -> Response:
         """Withdraw the request. Cancelled orders stay cancelled."""
-        seller = get_seller(request)
-        services.withdraw_deletion(user=seller)
+        seller = services.withdraw_deletion(user_id=get_seller(request).id)
         return Response(UserSerializer(seller).data)
 
 
@@ -56,5 +55,5 @@ class DataExportView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Return everything stored about the seller, as a document for them to keep."""
-        export = build_data_export(user=get_seller(request))
-        return Response(export, headers={"Cache-Control": "no-store"})
+        url_builder = PhotoUrlBuilder(request)
+        return Response(build_data_export(user=get_seller(request), url_builder=url_builder))

@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
 from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 
 def run_in_parallel(functions):
@@ -23,3 +24,10 @@ def run_in_parallel(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def count_queries(client, url):
+    """Return the number of queries of a GET request, which must succeed."""
+    with CaptureQueriesContext(connection) as queries:
+        assert client.get(url).status_code == 200
+    return len(queries)

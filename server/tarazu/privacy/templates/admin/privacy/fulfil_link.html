@@ -1,0 +1,2 @@
+{% load unfold %}
+{% component "unfold/components/button.html" with href=url variant="default" class="inline-flex" %}Fulfil{% endcomponent %}

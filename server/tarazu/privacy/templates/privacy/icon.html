@@ -1,0 +1,1 @@
+{% load static %}<svg class="icon" aria-hidden="true"><use href="{% static 'privacy/icons.svg' %}#{{ name }}"/></svg>
