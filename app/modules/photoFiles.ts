@@ -19,10 +19,8 @@ function normalizeUri(uri: string): string {
 
 /** The camera and the picker write to the cache directory on Android, and to `tmp` on iOS. */
 function isTemporaryFile(uri: string): boolean {
-  const directories = [
-    Paths.cache,
-    new Directory(Paths.document.parentDirectory, 'tmp'),
-  ];
+  const { parentDirectory: appDirectory } = Paths.document;
+  const directories = [Paths.cache, new Directory(appDirectory, 'tmp')];
   return directories.some(directory =>
     normalizeUri(uri).startsWith(normalizeUri(directory.uri)),
   );
