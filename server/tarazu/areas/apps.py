@@ -3,3 +3,4 @@ from django.apps import AppConfig
 
 class AreasConfig(AppConfig):
     name = "tarazu.areas"
+    verbose_name = "Coverage"

@@ -1,10 +1,11 @@
+"""The response serializers only describe the schema: rendering.py and the views build bodies."""
+
 from rest_framework import serializers
 
 from tarazu.catalog.models import Category, RateItem, Unit
 from tarazu.catalog.selectors import RateHistoryPoint
 
 
-# This and RateItemSerializer only describe the schema of the bodies that rendering.py builds.
 class CategorySerializer(serializers.Serializer[Category]):
     """A group of items of similar value. `medianKgRateInr` is null without a kg rate."""
 
@@ -40,4 +41,4 @@ class RateHistoryPointSerializer(serializers.Serializer[RateHistoryPoint]):
     """The rate at the end of a day in India Standard Time."""
 
     date = serializers.DateField()
-    rateInr = serializers.FloatField(source="rate_inr")
+    rateInr = serializers.FloatField()

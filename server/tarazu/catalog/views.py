@@ -81,9 +81,12 @@ class RateListView(APIView):
     )
     def get(self, request: Request) -> HttpResponseBase:
         """List current rates by category and name. Supports `If-None-Match`."""
-        query = RateQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        body = render_rates(get_catalog_revision(), query.validated_data.get("categoryId"))
+        category_id = None
+        if "categoryId" in request.query_params:
+            query = RateQuerySerializer(data=request.query_params)
+            query.is_valid(raise_exception=True)
+            category_id = query.validated_data.get("categoryId")
+        body = render_rates(get_catalog_revision(), category_id)
         return create_revalidated_response(request, body)
 
 
@@ -98,4 +101,6 @@ class RateHistoryView(APIView):
     def get(self, request: Request, id: UUID) -> Response:
         """List one point for each of the last 30 days on which the item had a rate."""
         item = get_object_or_404(RateItem.objects.filter_published(), id=id)
-        return Response(RateHistoryPointSerializer(list_rate_history(item), many=True).data)
+        return Response(
+            [{"date": point.date, "rateInr": point.rate_inr} for point in list_rate_history(item)]
+        )

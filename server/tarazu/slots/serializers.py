@@ -1,4 +1,5 @@
 from datetime import date
+from typing import Any
 
 from django.core.validators import MaxValueValidator, MinValueValidator
 from rest_framework import serializers
@@ -10,7 +11,7 @@ DATE_RANGE_VALIDATORS = (MinValueValidator(date(2000, 1, 1)), MaxValueValidator(
 
 
 class SlotQuerySerializer(serializers.Serializer[None]):
-    def get_fields(self) -> dict[str, serializers.Field]:
+    def get_fields(self) -> dict[str, "serializers.Field[Any, Any, Any, Any]"]:
         # `from` is a Python keyword, so it cannot be a class attribute.
         return {
             "from": serializers.DateField(

@@ -1,5 +1,3 @@
-from datetime import date
-
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -23,9 +21,11 @@ class SlotListView(APIView):
     )
     def get(self, request: Request) -> Response:
         """List the 35 slots of seven days, in order."""
-        query = SlotQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        from_date: date = query.validated_data.get("from") or get_today()
+        from_date = get_today()
+        if "from" in request.query_params:
+            query = SlotQuerySerializer(data=request.query_params)
+            query.is_valid(raise_exception=True)
+            from_date = query.validated_data.get("from", from_date)
         # The serializer only describes the schema: running it costs more than the query.
         return Response(
             [

@@ -2,7 +2,8 @@ import pytest
 
 from tarazu.areas.models import Area
 from tarazu.areas.tests.factories import AreaFactory
-from tarazu.areas.tests.helpers import count_queries, create_staff_client
+from tarazu.areas.tests.helpers import create_staff_client
+from tarazu.common.tests.helpers import count_queries
 
 LIST_URL = "/admin/areas/area/"
 FORM_DATA = {"name": "Hebbal", "lat": "13.03", "lng": "77.59", "radius_km": "5", "is_active": "on"}

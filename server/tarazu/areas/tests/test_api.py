@@ -1,6 +1,6 @@
 from tarazu.areas.serializers import AreaSerializer
 from tarazu.areas.tests.factories import AreaFactory
-from tarazu.areas.tests.helpers import count_queries
+from tarazu.common.tests.helpers import count_queries
 
 
 def test_area_has_the_documented_fields(api_client):

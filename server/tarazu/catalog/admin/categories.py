@@ -7,7 +7,6 @@ from django.db.models import Count, F, Max, Min, Q, QuerySet
 from django.http import HttpRequest
 from django.urls import reverse
 from django.utils.html import format_html
-from unfold.decorators import display
 from unfold.widgets import UnfoldAdminColorInputWidget, UnfoldAdminFileFieldWidget
 
 from tarazu.catalog.admin.spread_warnings import SpreadWarningAdmin
@@ -74,7 +73,7 @@ class CategoryAdmin(SpreadWarningAdmin):
         if png_content := form.cleaned_data["new_icon"]:
             replace_category_icon(category=obj, png_content=png_content)
 
-    @display(description="In the app")
+    @admin.display(description="In the app")
     def render_preview(self, category: AnnotatedCategory) -> str:
         icon_id = getattr(category, "icon_id", None)
         image = format_html('<img src="{}" alt="">', get_icon_path(icon_id)) if icon_id else ""
@@ -82,13 +81,13 @@ class CategoryAdmin(SpreadWarningAdmin):
             '<span class="category-tile" style="background: {}">{}</span>', category.color, image
         )
 
-    @display(description="Category", ordering="name")
+    @admin.display(description="Category", ordering="name")
     def render_name(self, category: AnnotatedCategory) -> str:
         return format_html(
             '<span class="category-name">{}{}</span>', self.render_preview(category), category.name
         )
 
-    @display(description="Items", ordering="item_count")
+    @admin.display(description="Items", ordering="item_count")
     def render_item_count(self, category: AnnotatedCategory) -> str:
         return format_html(
             '<a class="text-link" href="{}?category__id__exact={}">{} {}</a>',
@@ -98,7 +97,7 @@ class CategoryAdmin(SpreadWarningAdmin):
             "item" if category.item_count == 1 else "items",
         )
 
-    @display(description="Rates by weight")
+    @admin.display(description="Rates by weight")
     def format_kg_rate_range(self, category: AnnotatedCategory) -> str | None:
         lowest, highest = category.min_kg_rate_inr, category.max_kg_rate_inr
         if highest is None:

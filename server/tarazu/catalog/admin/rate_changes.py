@@ -1,45 +1,34 @@
 from django.contrib import admin
-from django.http import HttpRequest
 from django.utils import timezone
 from django.utils.formats import date_format
-from unfold.admin import ModelAdmin
-from unfold.decorators import display
 
 from tarazu.catalog.formatting import format_rate
 from tarazu.catalog.models import RateChange, RateItem
+from tarazu.common.admin import ReadOnlyModelAdmin
 
 RECENT_CHANGE_COUNT = 10
 
 
 @admin.register(RateChange)
-class RateChangeAdmin(ModelAdmin):
+class RateChangeAdmin(ReadOnlyModelAdmin):
     list_display = ("item", "format_old_rate", "format_new_rate", "changed_at", "format_author")
-    list_display_links = None
+    fields = readonly_fields = list_display
     list_filter = ("item__category",)
     list_select_related = ("item", "author")
     list_per_page = 50
     search_fields = ("item__name", "item__name_hi")
 
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: RateChange | None = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: RateChange | None = None) -> bool:
-        return False
-
-    @display(description="Old rate")
+    @admin.display(description="Old rate")
     def format_old_rate(self, change: RateChange) -> str | None:
         if change.previous_rate_inr is None:
             return None
         return format_rate(change.previous_rate_inr, change.unit)
 
-    @display(description="New rate")
+    @admin.display(description="New rate")
     def format_new_rate(self, change: RateChange) -> str:
         return format_rate(change.rate_inr, change.unit)
 
-    @display(description="Changed by")
+    @admin.display(description="Changed by")
     def format_author(self, change: RateChange) -> str:
         return get_author_name(change)
 

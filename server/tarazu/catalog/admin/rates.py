@@ -12,7 +12,7 @@ from django.urls import URLPattern, path
 from django.utils import timezone
 from django.utils.html import format_html
 from import_export.formats.base_formats import XLSX
-from unfold.decorators import action, display
+from unfold.decorators import action
 
 from tarazu.accounts.models import User
 from tarazu.catalog import services
@@ -86,6 +86,8 @@ class RateItemAdmin(SpreadWarningAdmin):
         if change and not {"rate_inr", "unit"} & set(form.changed_data):
             obj.refresh_from_db(fields=["rate_inr"])
         services.save_rate_items(items=[obj], author=cast(User, request.user), is_checked=False)
+        # Unfold runs `actions_submit_line` from here.
+        super().save_model(request, obj, form, change)
 
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: object, **kwargs: object
@@ -95,7 +97,7 @@ class RateItemAdmin(SpreadWarningAdmin):
         response: HttpResponse = super().render_change_form(request, context, *args, **kwargs)
         return response
 
-    @display(description="Updated on", ordering="updated_at")
+    @admin.display(description="Updated on", ordering="updated_at")
     def render_updated_on(self, item: RateItem) -> str:
         day = format_date(timezone.localtime(item.updated_at), "j M Y")
         if item.is_active and item.updated_at <= get_outdated_rate_cutoff():

@@ -10,6 +10,7 @@ from itertools import islice
 from pathlib import PurePath
 
 import openpyxl
+from openpyxl.worksheet.worksheet import Worksheet
 from tablib import Dataset
 
 from tarazu.catalog.rate_files.cells import clean_text, normalize_name
@@ -113,8 +114,10 @@ def _iterate_sheet_rows(content: bytes) -> Iterable[Row]:
     return _iterate_values(rate_sheets[0]) if rate_sheets else []
 
 
-def _iterate_values(sheet: openpyxl.worksheet.worksheet.Worksheet) -> Iterator[Row]:
-    return sheet.iter_rows(max_row=MAX_SHEET_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True)
+def _iterate_values(sheet: Worksheet) -> Iterator[Row]:
+    yield from sheet.iter_rows(
+        max_row=MAX_SHEET_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True
+    )
 
 
 def _get_column(heading: object) -> str | None:

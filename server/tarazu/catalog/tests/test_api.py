@@ -4,12 +4,12 @@ from datetime import datetime, timedelta
 import pytest
 from django.utils import timezone
 
-from tarazu.areas.tests.helpers import count_queries
 from tarazu.catalog import services
 from tarazu.catalog.models import RateItem, Unit
 from tarazu.catalog.serializers import CategorySerializer, RateItemSerializer
 from tarazu.catalog.tests.factories import CategoryFactory, RateChangeFactory, RateItemFactory
 from tarazu.catalog.tests.helpers import change_rate, create_png
+from tarazu.common.tests.helpers import count_queries
 
 
 def list_values(api_client, url, field):

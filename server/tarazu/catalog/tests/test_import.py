@@ -115,13 +115,12 @@ def test_change_above_half_is_large(unit_and_rate, is_large_change):
     assert rate.is_large_change == is_large_change
 
 
-def test_query_count_is_the_same_for_1_and_50_rows():
+def test_query_count_is_the_same_for_1_and_50_rows(django_assert_num_queries):
     with CaptureQueriesContext(connection) as one_row_queries:
         import_rows("Paper,Books,kg,8")
-    with CaptureQueriesContext(connection) as many_row_queries:
-        import_rows(*(f"Paper,Item {index},kg,8" for index in range(50)))
 
-    assert len(many_row_queries) == len(one_row_queries)
+    with django_assert_num_queries(len(one_row_queries)):
+        import_rows(*(f"Paper,Item {index},kg,8" for index in range(50)))
 
 
 @pytest.mark.parametrize(

@@ -16,8 +16,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def now(time_machine):
-    time_machine.move_to(timezone.now(), tick=False)
+def now(clock):
     return timezone.now()
 
 

@@ -2,7 +2,8 @@ from datetime import date
 
 import pytest
 
-from tarazu.areas.tests.helpers import count_queries, create_staff_client
+from tarazu.areas.tests.helpers import create_staff_client
+from tarazu.common.tests.helpers import count_queries
 from tarazu.slots.models import Slot
 from tarazu.slots.schedule import get_today, list_slot_starts
 from tarazu.slots.services import close_day, list_slots

@@ -2,7 +2,7 @@ from datetime import datetime
 
 import pytest
 
-from tarazu.areas.tests.helpers import count_queries
+from tarazu.common.tests.helpers import count_queries
 from tarazu.slots.schedule import get_today, list_slot_starts
 from tarazu.slots.serializers import SlotSerializer
 from tarazu.slots.tests.factories import SlotFactory, get_slot_start
