@@ -6,12 +6,20 @@ import {
   STORY_FINISHED,
 } from 'storybook/internal/core-events';
 import { addons } from 'storybook/preview-api';
+import { configure } from 'storybook/test';
 
 import { createI18n } from '@app/i18n/createI18n';
 import { ComponentStory } from '@app/testing/ComponentStory';
 
 import { PHONE_SIZES } from '../dev/preview/phoneSizes';
 import { SystemBars } from '../dev/preview/SystemBars';
+
+configure({
+  // A play function's first query waits for the whole app to start.
+  asyncUtilTimeout: 15_000,
+  // The default error appends the whole document.
+  getElementError: message => new Error(message ?? undefined),
+});
 
 // The screenshot and accessibility runs wait for this attribute.
 const channel = addons.getChannel();

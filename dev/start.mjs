@@ -53,7 +53,11 @@ const { result } = concurrently(
         `.venv/bin/uvicorn config.asgi:application --host ${HOST} --port ${PORTS.api} --reload --no-access-log --ws-max-size 1024`,
       ].join(' && '),
     },
-    { name: 'worker', cwd: 'server', command: `${CELERY} worker --pool solo` },
+    {
+      name: 'worker',
+      cwd: 'server',
+      command: `${CELERY} worker --pool solo --loglevel info`,
+    },
     {
       name: 'beat',
       cwd: 'server',

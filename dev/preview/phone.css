@@ -17,12 +17,8 @@ body {
 }
 
 * {
-  scrollbar-width: none;
-}
-
-input,
-textarea {
   outline: none;
+  scrollbar-width: none;
 }
 
 .phone-window {
