@@ -1494,7 +1494,7 @@ components:
         privacyPolicyUrl:
           type: string
           format: uri
-          description: Append `?lang=hi` for Hindi.
+          description: Append `?language=hi` for Hindi.
       required:
       - privacyPolicyUrl
       - supportPhone

@@ -395,7 +395,7 @@ export type Category = {
 export type Config = {
   /** E.164. */
   supportPhone: string;
-  /** Append `?lang=hi` for Hindi. */
+  /** Append `?language=hi` for Hindi. */
   privacyPolicyUrl: string;
 };
 export type Health = {

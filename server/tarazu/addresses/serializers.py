@@ -3,7 +3,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from tarazu.addresses.models import MAX_FIELD_LENGTH, PINCODE_PATTERN, Address
+from tarazu.addresses.models import MAX_FIELD_LENGTH, PINCODE_PATTERN
 from tarazu.common.digits import normalize_digits
 
 
@@ -48,7 +48,7 @@ class AddressFieldsSerializer(serializers.Serializer[None]):
         return attrs
 
 
-class PostalAddressSerializer(serializers.Serializer[Address]):
+class PostalAddressSerializer(serializers.Serializer[Any]):
     """Where a pickup takes place."""
 
     label = serializers.CharField()  # type: ignore[assignment]

@@ -4,12 +4,16 @@ import struct
 from io import BytesIO
 from typing import IO, NamedTuple
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from tarazu.common.errors import ErrorCode, ServiceError
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 20_000_000
+# Memory also grows with the number of rows, and time with the number of progressive JPEG scans.
+MAX_SIDE_LENGTH = 20_000
+MAX_SCAN_COUNT = 100
+SCAN_MARKER = b"\xff\xda"
 # "JPEG" also opens the multi-picture (MPO) files that many phones write.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 PHOTO_LONG_SIDE = 1600
@@ -17,7 +21,15 @@ THUMBNAIL_LONG_SIDE = 320
 JPEG_QUALITY = 82
 
 # What Pillow raises for a damaged file, depending on the format and on where the damage is.
-DECODING_ERRORS = (OSError, SyntaxError, ValueError, struct.error, Image.DecompressionBombError)
+DECODING_ERRORS = (
+    OSError,
+    SyntaxError,
+    ValueError,
+    IndexError,
+    TypeError,
+    struct.error,
+    Image.DecompressionBombError,
+)
 
 
 class ProcessedPhoto(NamedTuple):
@@ -29,47 +41,65 @@ class ProcessedPhoto(NamedTuple):
 
 def process_photo(upload: IO[bytes]) -> ProcessedPhoto:
     """Decode `upload` fully and encode it anew, or raise `photo_invalid`."""
+    upload_content = upload.read()
     try:
-        image = _decode_image(upload)
+        image = _decode_image(upload_content)
     except DECODING_ERRORS as error:
         raise ServiceError(
             ErrorCode.PHOTO_INVALID, "photo is not a complete JPEG, PNG or WebP image."
         ) from error
     width, height = image.size
     content = _encode_jpeg(image)
-    image.thumbnail((THUMBNAIL_LONG_SIDE, THUMBNAIL_LONG_SIDE), reducing_gap=1)
+    _shrink_image(image, THUMBNAIL_LONG_SIDE)
     return ProcessedPhoto(content, _encode_jpeg(image), width, height)
 
 
-def _decode_image(upload: IO[bytes]) -> Image.Image:
-    image: Image.Image = Image.open(upload, formats=ACCEPTED_FORMATS)
-    # Only the header has been read so far.
-    if image.width * image.height > MAX_PIXEL_COUNT:
-        raise ServiceError(
-            ErrorCode.PHOTO_INVALID,
-            f"photo is {image.width}x{image.height}, above the limit of {MAX_PIXEL_COUNT} pixels.",
-        )
-    image = _convert_to_rgb(image)
-    image.thumbnail((PHOTO_LONG_SIDE, PHOTO_LONG_SIDE), reducing_gap=1)
-    image.load()
+def _decode_image(content: bytes) -> Image.Image:
+    image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    _validate_header(image, content)
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    image = _convert_to_8_bit(image)
+    _shrink_image(image, PHOTO_LONG_SIDE)
+    image = _copy_pixels(image)
+    # Only this tag is carried over: exif_transpose fails on other tags that are malformed.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
     ImageOps.exif_transpose(image, in_place=True)
-    # The JPEG encoder would copy entries such as the comment.
-    image.info.clear()
     return image
 
 
-def _convert_to_rgb(image: Image.Image) -> Image.Image:
-    """Return `image` in RGB, with transparent pixels on white and its EXIF orientation kept."""
+def _validate_header(image: Image.Image, content: bytes) -> None:
+    """Refuse a file that is too costly to decode, before its pixels are read."""
+    if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_SIDE_LENGTH:
+        raise ServiceError(
+            ErrorCode.PHOTO_INVALID,
+            f"photo is {image.width}x{image.height}; the limits are {MAX_PIXEL_COUNT} pixels "
+            f"in all and {MAX_SIDE_LENGTH} on a side.",
+        )
+    if image.info.get("progressive") and content.count(SCAN_MARKER) > MAX_SCAN_COUNT:
+        raise ServiceError(ErrorCode.PHOTO_INVALID, f"photo has over {MAX_SCAN_COUNT} scans.")
+
+
+def _convert_to_8_bit(image: Image.Image) -> Image.Image:
+    """Return `image` in a mode that Pillow resizes smoothly."""
     if image.mode == "I;16":
-        # convert() clips 16-bit samples instead of scaling them.
-        image = image.point(lambda sample: sample / 256)
-    if not image.has_transparency_data:
-        return image if image.mode == "RGB" else image.convert("RGB")
-    foreground = image if image.mode == "RGBA" else image.convert("RGBA")
-    background = Image.new("RGB", image.size, "white")
-    background.paste(foreground, mask=foreground)
-    background.info = image.info
-    return background
+        # convert() alone clips 16-bit samples instead of scaling them.
+        return image.point(lambda sample: sample / 256).convert("L")
+    return image.convert("RGBA") if image.mode in {"1", "P"} else image
+
+
+def _shrink_image(image: Image.Image, long_side: int) -> None:
+    # With reducing_gap=1, a large JPEG is decoded at a fraction of its size.
+    image.thumbnail((long_side, long_side), reducing_gap=1)
+
+
+def _copy_pixels(image: Image.Image) -> Image.Image:
+    """Return an RGB image with none of the metadata of `image`, and white for transparency."""
+    if image.has_transparency_data:
+        background = Image.new("RGBA", image.size, "white")
+        image = Image.alpha_composite(background, image.convert("RGBA"))
+    copy = image.convert("RGB")
+    copy.info = {}
+    return copy
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:

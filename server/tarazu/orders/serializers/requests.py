@@ -56,7 +56,7 @@ class BookingItemSerializer(serializers.Serializer[None]):
     categoryId = serializers.UUIDField(source="category_id")
     estWeightKg = serializers.DecimalField(
         source="est_weight_kg",
-        max_digits=None,
+        max_digits=7,
         decimal_places=2,
         min_value=Decimal("0.01"),
         max_value=MAX_WEIGHT_KG,

@@ -3,11 +3,11 @@
 from collections.abc import Collection, Iterable
 from datetime import timedelta
 
-from django.core.files.storage import default_storage
 from django.utils import timezone
 
-from tarazu.orders.models import OrderDraft, OrderPhoto, PhotoVariant
+from tarazu.orders.models import OrderDraft, OrderPhoto
 from tarazu.orders.models.photo import DRAFT_LIFETIME
+from tarazu.orders.photo_files import delete_photo_files
 
 # Far longer than any request, so that a purge never removes what a running request is using.
 GRACE_PERIOD = timedelta(minutes=10)
@@ -16,8 +16,7 @@ GRACE_PERIOD = timedelta(minutes=10)
 def delete_photos(photos: Iterable[OrderPhoto]) -> None:
     """Delete each photo's objects and then its row, so that a failure can be retried."""
     for photo in photos:
-        for variant in PhotoVariant:
-            default_storage.delete(photo.get_storage_key(variant))
+        delete_photo_files(photo)
         photo.delete()
 
 

@@ -4,8 +4,6 @@ from datetime import timedelta
 from typing import IO
 from uuid import UUID
 
-from django.core.files.base import ContentFile
-from django.core.files.storage import default_storage
 from django.db import transaction
 from django.utils import timezone
 
@@ -14,6 +12,7 @@ from tarazu.addresses.services import lock_user
 from tarazu.common.errors import ErrorCode, ServiceError
 from tarazu.orders.images import process_photo
 from tarazu.orders.models import Order, OrderDraft, OrderPhoto, PhotoVariant
+from tarazu.orders.photo_files import write_photo
 
 MAX_DRAFTS_PER_DAY = 30
 MAX_UPLOADS_PER_DRAFT = 30
@@ -36,10 +35,8 @@ def upload_photo(*, user: User, draft_id: UUID, upload: IO[bytes]) -> OrderPhoto
     _require_upload_allowed(user, draft_id)
     processed = process_photo(upload)
     photo = OrderPhoto.objects.create(width=processed.width, height=processed.height)
-    default_storage.save(photo.get_storage_key(), ContentFile(processed.content))
-    default_storage.save(
-        photo.get_storage_key(PhotoVariant.THUMBNAIL), ContentFile(processed.thumbnail_content)
-    )
+    write_photo(photo, PhotoVariant.FULL, processed.content)
+    write_photo(photo, PhotoVariant.THUMBNAIL, processed.thumbnail_content)
     with transaction.atomic():
         # Submit or a parallel upload may have come first.
         _require_upload_allowed(lock_user(user_id=user.id), draft_id)

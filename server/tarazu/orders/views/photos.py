@@ -1,7 +1,6 @@
 import time
 from uuid import UUID
 
-from django.core.files.storage import default_storage
 from django.http import Http404, HttpResponse
 from django.shortcuts import get_object_or_404
 from django.utils.cache import patch_cache_control
@@ -18,6 +17,7 @@ from tarazu.common.errors import ErrorCode, ServiceError
 from tarazu.common.schema import BODY_ERRORS, describe_errors
 from tarazu.orders.images import MAX_UPLOAD_BYTES
 from tarazu.orders.models import OrderPhoto, PhotoVariant
+from tarazu.orders.photo_files import read_photo
 from tarazu.orders.photo_urls import PhotoUrlBuilder, is_signature_valid
 from tarazu.orders.representations import represent_photo
 from tarazu.orders.serializers.requests import PhotoQuerySerializer, PhotoUploadSerializer
@@ -97,11 +97,10 @@ class PhotoFileView(APIView):
         ):
             raise Http404
         photo = get_object_or_404(OrderPhoto.objects.exclude(draft=None, order=None), id=id)
-        try:
-            with default_storage.open(photo.get_storage_key(PhotoVariant(variant))) as file:
-                response = HttpResponse(file.read(), content_type="image/jpeg")
-        except FileNotFoundError:
-            raise Http404 from None
+        content = read_photo(photo, PhotoVariant(variant))
+        if content is None:
+            raise Http404
+        response = HttpResponse(content, content_type="image/jpeg")
         max_age = query.validated_data["expires"] - int(time.time())
         patch_cache_control(response, private=True, immutable=True, max_age=max_age)
         return response
