@@ -38,22 +38,19 @@ const withPhoneWindow: Decorator = (Story, { args, globals, title }) => {
   // The key restarts the app, which reads its language only once.
   const key = `${globals.language}-${globals.theme}`;
 
-  if (title.startsWith('Screens/')) {
-    return (
-      <>
-        <div className="phone-window" key={key}>
-          <Story args={{ ...args, ...settings }} />
-        </div>
-        <SystemBars />
-      </>
-    );
-  }
   return (
-    <div className="phone-window" key={key}>
-      <ComponentStory {...settings}>
-        <Story />
-      </ComponentStory>
-    </div>
+    <>
+      <div className="phone-window" key={key}>
+        {title.startsWith('Screens/') ? (
+          <Story args={{ ...args, ...settings }} />
+        ) : (
+          <ComponentStory {...settings}>
+            <Story />
+          </ComponentStory>
+        )}
+      </div>
+      <SystemBars />
+    </>
   );
 };
 
