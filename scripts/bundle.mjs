@@ -22,6 +22,8 @@ function buildBundle(platform, bundlePath) {
       'bundle',
       `--platform=${platform}`,
       '--dev=false',
+      // Metro's cache key ignores babel.config.js. Gradle and Xcode reset the cache too.
+      '--reset-cache',
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
