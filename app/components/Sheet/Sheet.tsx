@@ -43,7 +43,7 @@ export function Sheet({
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottomPadding = footer ? footerHeight : insets.bottom;
+  const coveredHeight = footer ? footerHeight : insets.bottom;
   return (
     <Modal
       aria-label={title}
@@ -72,12 +72,7 @@ export function Sheet({
           onClose={onDismiss}
           style={styles.sheet}
         >
-          <BottomSheetScrollView
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: bottomPadding + spacing.lg },
-            ]}
-          >
+          <BottomSheetScrollView contentContainerStyle={styles.content}>
             <View style={styles.header}>
               <Text role="heading" variant="headline" style={styles.title}>
                 {title}
@@ -90,6 +85,7 @@ export function Sheet({
               />
             </View>
             {children}
+            <View style={{ height: coveredHeight }} />
           </BottomSheetScrollView>
         </BottomSheet>
         {footer ? (
