@@ -20,6 +20,12 @@ export function neverReply(): Promise<never> {
   return new Promise(() => {});
 }
 
+/** A `configureServer` under which every request stays pending. */
+export function stopReplying(server: MockAdapter): void {
+  server.resetHandlers();
+  server.onAny().reply(neverReply);
+}
+
 export function getOrderPage(
   data: ServerData,
   status: OrderStatus | OrderStatus[],
