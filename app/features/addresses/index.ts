@@ -1,2 +1,3 @@
 export const AddressesScreen = (): null => null;
 export const AddressFormScreen = (): null => null;
+export { useAddressFormats } from './hooks/useAddressFormats';

@@ -1,4 +1,65 @@
 import type { addresses as source } from '../en/addresses';
 import type { Translation } from '../types';
 
-export const addresses: Translation<typeof source> = {};
+export const addresses: Translation<typeof source> = {
+  title: 'पते',
+  add: 'पता जोड़ें',
+  edit: 'बदलें',
+  editNamed: '{{label}} का पता बदलें',
+  delete: 'हटाएँ',
+  deleteNamed: '{{label}} का पता हटाएँ',
+  pinned: 'लोकेशन जुड़ी है',
+  offline: 'आप ऑफ़लाइन हैं। पता जोड़ने या बदलने के लिए इंटरनेट चालू करें।',
+  labels: { Home: 'घर', Shop: 'दुकान', other: 'कोई और' },
+  empty: {
+    title: 'अभी कोई पता नहीं है',
+    message: 'घर या दुकान का पता एक बार सेव करें, फिर हर बुकिंग में बस चुन लें।',
+  },
+  deletion: {
+    title: 'यह पता हटा दें?',
+    keep: 'रहने दें',
+    done: 'पता हटा दिया गया',
+    inUseTitle: 'यह पता अभी नहीं हट सकता',
+    showOrders: 'मेरे ऑर्डर देखें',
+  },
+  form: {
+    newTitle: 'नया पता',
+    editTitle: 'पता बदलें',
+    labelHeader: 'कहाँ का पता',
+    addressHeader: 'पता',
+    label: 'इस पते का नाम',
+    labelExample: 'ऑफ़िस, गोदाम, मम्मी का घर',
+    line1: 'मकान और गली',
+    line1Example: 'मकान नंबर, बिल्डिंग, गली',
+    landmark: 'लैंडमार्क (ज़रूरी नहीं)',
+    area: 'इलाका',
+    chooseArea: 'इलाका चुनें',
+    pincode: 'पिनकोड',
+    save: 'पता सेव करें',
+    inUse:
+      'इस पते पर एक पिकअप चालू है। इसका इलाका नहीं बदल सकता, और पिकअप से 2 घंटे पहले सारे बदलाव बंद हो जाते हैं।',
+    deletedTitle: 'यह पता हटाया जा चुका है',
+    deletedMessage: 'अपने बाकी पते देखने के लिए वापस जाएँ।',
+  },
+  errors: {
+    labelRequired: 'इस पते को कोई नाम दें।',
+    line1Required: 'मकान और गली लिखें।',
+    areaRequired: 'इलाका चुनें।',
+    areaUnavailable: 'इस इलाके में अभी पिकअप नहीं होता। कोई और चुनें।',
+    pincodeLength: 'पिनकोड 6 अंकों का होता है।',
+    pincodeLeadingZero: 'पिनकोड 0 से शुरू नहीं होता।',
+    tooLong: 'ज़्यादा से ज़्यादा 200 अक्षर लिखें।',
+    invalid: 'यह सही नहीं लग रहा। एक बार जाँच लें।',
+  },
+  pin: {
+    title: 'मेरी लोकेशन जोड़ें',
+    hint: 'ज़रूरी नहीं। इससे पता जल्दी मिलता है।',
+    locating: 'लोकेशन ढूँढ रहे हैं…',
+    pinnedHint: 'यह सिर्फ़ आपका पता ढूँढने के लिए है।',
+    add: 'जोड़ें',
+    remove: 'हटाएँ',
+    advice: 'पता लोकेशन के बिना भी सेव हो जाएगा।',
+    outsideArea:
+      'यह लोकेशन {{area}} से {{distance}} किमी दूर है। अगर आप अभी इस पते पर नहीं हैं, तो इसे हटा दें।',
+  },
+};
