@@ -10,14 +10,11 @@ from tarazu.notifications.texts import render_stored_text
 from tarazu.orders.models import Order, OrderPhoto
 from tarazu.orders.photo_urls import PhotoUrlBuilder
 from tarazu.orders.representations import JsonObject, represent_order, represent_photo
+from tarazu.orders.selectors import list_order_details
 
 
 def build_data_export(*, user: User, url_builder: PhotoUrlBuilder) -> JsonObject:
-    orders = (
-        user.orders.select_related("area", "collector")
-        .prefetch_related("photos", "receipt_lines", "problem_reports")
-        .order_by("created_at")
-    )
+    orders = list_order_details(user=user).prefetch_related("problem_reports")
     draft_photos = OrderPhoto.objects.filter(draft__user=user)
     return {
         "exportedAt": timezone.now(),
