@@ -1,4 +1,4 @@
-"""Cell values as people type them. Each parser raises ValueError with a text for the operator."""
+"""Cell values as people type them. A ValueError carries a text for the operator."""
 
 import re
 import unicodedata
@@ -55,18 +55,24 @@ def parse_unit(text: str) -> Unit:
     return UNITS_BY_SPELLING[spelling]
 
 
-def parse_rate(text: str) -> Decimal:
+def parse_amount(text: str) -> Decimal | None:
+    """Return the rupees in `text`, or None unless it is an amount with at most 2 decimals."""
     amount_text = CURRENCY_PATTERN.sub("", normalize_digits(normalize_name(text)))
-    match = next(
-        filter(None, (pattern.fullmatch(amount_text) for pattern in AMOUNT_PATTERNS)), None
-    )
-    if match is None or not (match["rupees"] or match["paise"]):
+    for pattern in AMOUNT_PATTERNS:
+        match = pattern.fullmatch(amount_text)
+        if match and (match["rupees"] or match["paise"]):
+            rupees = re.sub("[,. ]", "", match["rupees"])
+            return Decimal(f"{rupees}.{(match['paise'] or '').ljust(2, '0')}")
+    return None
+
+
+def parse_rate(text: str) -> Decimal:
+    rate_inr = parse_amount(text)
+    if rate_inr is None:
         raise ValueError(
             f"The rate “{text}” is not an amount in rupees with at most 2 decimals. "
             "Write it like 14.50 or 1200."
         )
-    rupees = re.sub("[,. ]", "", match["rupees"])
-    rate_inr = Decimal(f"{rupees}.{(match['paise'] or '').ljust(2, '0')}")
     if not MIN_RATE_INR <= rate_inr <= MAX_RATE_INR:
         raise ValueError(f"The rate “{text}” must be above 0 and below ₹10,00,000.")
     return rate_inr
