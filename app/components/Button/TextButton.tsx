@@ -8,6 +8,8 @@ import { type ColorName, radii, spacing } from '@app/theme';
 
 interface Props {
   label: string;
+  /** Read instead of `label`, where several buttons share it. */
+  'aria-label'?: string;
   onPress: () => void;
   icon?: IconName;
   color?: ColorName;
@@ -18,6 +20,7 @@ interface Props {
 
 export function TextButton({
   label,
+  'aria-label': ariaLabel,
   onPress,
   icon,
   color = 'primary',
@@ -28,6 +31,7 @@ export function TextButton({
   const foreground = isDisabled ? 'secondaryText' : color;
   return (
     <Touchable
+      aria-label={ariaLabel}
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, style]}

@@ -1,3 +1,3 @@
-export const AddressesScreen = (): null => null;
-export const AddressFormScreen = (): null => null;
 export { useAddressFormats } from './hooks/useAddressFormats';
+export { AddressesScreen } from './screens/AddressesScreen';
+export { AddressFormScreen } from './screens/AddressFormScreen';

@@ -1,3 +1,3 @@
-export const PhoneEntryScreen = (): null => null;
-export const PinVerifyScreen = (): null => null;
+export { PhoneEntryScreen } from './screens/PhoneEntryScreen';
+export { PinVerifyScreen } from './screens/PinVerifyScreen';
 export { authSlice, storedAuthSchema } from './slice';

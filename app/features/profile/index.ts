@@ -1,3 +1,3 @@
-export const DeletionPendingScreen = (): null => null;
-export const DeletionReceivedScreen = (): null => null;
-export const ProfileScreen = (): null => null;
+export { DeletionPendingScreen } from './screens/DeletionPendingScreen';
+export { DeletionReceivedScreen } from './screens/DeletionReceivedScreen';
+export { ProfileScreen } from './screens/ProfileScreen';

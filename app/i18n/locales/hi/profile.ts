@@ -1,4 +1,52 @@
 import type { profile as source } from '../en/profile';
 import type { Translation } from '../types';
 
-export const profile: Translation<typeof source> = {};
+export const profile: Translation<typeof source> = {
+  title: 'प्रोफ़ाइल',
+  memberSince: '{{month}} से तराज़ू के साथ',
+  settings: 'सेटिंग',
+  area: 'इलाका',
+  language: 'भाषा',
+  languageHint: 'ऐप और हमारे SMS इसी भाषा में होंगे।',
+  languageNames: { en: 'English', hi: 'हिन्दी' },
+  yourData: 'आपका डेटा',
+  dataFooter: 'आपके कहने पर हम 30 दिन के अंदर आपका नंबर, पते और फ़ोटो हटा देते हैं।',
+  dataExport: {
+    action: 'मेरे डेटा की कॉपी पाएँ',
+    shareTitle: 'तराज़ू पर मेरा डेटा',
+    shareFailed: 'इस फ़ोन से डेटा शेयर नहीं हो पाया। कॉपी के लिए हमें कॉल करें।',
+  },
+  signOut: {
+    action: 'साइन आउट करें',
+    title: 'साइन आउट करें?',
+    message: 'आपके ऑर्डर और पते खाते में बने रहेंगे। अधूरी बुकिंग इस फ़ोन से हट जाएगी।',
+    cancel: 'रहने दें',
+  },
+  deletion: {
+    action: 'डेटा हटाने का अनुरोध करें',
+    title: 'अपना डेटा हटाना है?',
+    erasure:
+      'आप अभी साइन आउट हो जाएँगे। आपका नंबर, पते और फ़ोटो 30 दिन के अंदर हट जाएँगे।',
+    orders:
+      'चालू पिकअप कैंसल हो जाएँगे। जो 2 घंटे के अंदर होना है, उसे रोकने के लिए हमें कॉल करें।',
+    withdrawal: 'मन बदल जाए, तो डेटा हटने से पहले साइन इन करके अनुरोध वापस ले लें।',
+    confirm: 'मेरा डेटा हटाएँ',
+    cancel: 'रहने दें',
+    dueLabel: 'इस तारीख तक डेटा हट जाएगा',
+  },
+  received: {
+    title: 'अनुरोध मिल गया',
+    message: 'आप साइन आउट हो गए हैं। हम आपका नंबर, पते और फ़ोटो हटा देंगे।',
+    done: 'ठीक है',
+  },
+  pending: {
+    title: 'आपने डेटा हटाने को कहा है',
+    message:
+      'खाता रखने और फिर से बुक करने के लिए अनुरोध वापस लें। कैंसल हुए पिकअप कैंसल ही रहेंगे।',
+    ordersHeader: 'अब भी बुक है',
+    ordersFooter:
+      'पिकअप का समय पास होने से यह कैंसल नहीं हुआ, इसलिए हम आएँगे। न चाहें तो हमें कॉल करें।',
+    withdraw: 'अनुरोध वापस लें',
+    withdrawn: 'आपका डेटा नहीं हटाया जाएगा',
+  },
+};
