@@ -140,6 +140,11 @@ export function createTestRuntime(scenario: Scenario = {}): TestRuntime {
   });
 
   const httpClient = createHttpClient('https://api.tarazu.test');
+  // The first screen sends its requests before the app hears that the device is offline.
+  let hasNetwork = isConnected;
+  httpClient.interceptors.request.use(config =>
+    hasNetwork ? config : Promise.reject(new Error('Network Error')),
+  );
   const server = createMockServer(httpClient, data, clockOffsetMs);
   scenario.configureServer?.(server, data);
 
@@ -171,7 +176,10 @@ export function createTestRuntime(scenario: Scenario = {}): TestRuntime {
     data,
     sockets,
     navigationState: scenario.routes && { routes: scenario.routes },
-    setConnected: value => notifyConnectivity(value),
+    setConnected: value => {
+      hasNetwork = value;
+      notifyConnectivity(value);
+    },
     sendLiveEvent: event =>
       sockets.at(-1)?.onmessage?.({ data: JSON.stringify(event) }),
   };
