@@ -1,1 +1,37 @@
-export const home = {};
+export const home = {
+  profile: 'Profile',
+  addresses: 'Addresses',
+  addressCount_zero: 'None saved',
+  addressCount_one: '{{count}} saved',
+  addressCount_other: '{{count}} saved',
+  openOrderCount_zero: 'None open',
+  openOrderCount_one: '{{count}} open',
+  openOrderCount_other: '{{count}} open',
+  area: {
+    label: 'Pickup area',
+    button: 'Pickup area: {{name}}',
+    unknown: 'Your area',
+    choose: 'Choose an area',
+    retired: "We've stopped picking up in the area you chose.",
+    seeOthers: 'See the areas we serve',
+  },
+  pickup: {
+    next: 'Next pickup',
+    overdue: 'Still to be picked up',
+    quoted: 'quoted {{amount}}',
+    awaitingQuote: 'quote coming soon',
+    loadFailed: "We couldn't load your pickups.",
+  },
+  howItWorks: {
+    title: 'How it works',
+    book: 'Add photos, pick a time',
+    weigh: 'We weigh it at your door',
+    getPaid: 'Get paid by cash or UPI',
+  },
+  rates: {
+    title: "Today's rates",
+    search: 'Search',
+    onQuote: 'on quote',
+    empty: "Rates aren't up yet. Pull down to check again.",
+  },
+};

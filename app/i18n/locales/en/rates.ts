@@ -22,18 +22,17 @@ export const rates = {
     action: 'See all rates',
   },
   trend: {
-    period_one: 'Since today',
-    period_other: 'Last {{count}} days',
+    period: 'Last {{dayCount}} days',
     range: 'Low {{low}} · High {{high}}',
     description:
-      '{{period}}: from {{first}} on {{date}} to {{last}}. Low {{low}}, high {{high}}.',
+      'Rate trend: from {{firstRate}} on {{firstDate}} to {{lastRate}} on {{lastDate}}. Low {{low}}, high {{high}}.',
     tooShort: 'This rate is new, so it has no trend yet.',
     offline: 'Connect to the internet to see the trend.',
     failed: "We couldn't load the trend.",
   },
   search: {
     title: 'Search rates',
-    label: 'Newspaper, gatta, fridge…',
+    label: 'Search: newspaper, gatta, fridge',
     resultCount_one: '{{count}} item',
     resultCount_other: '{{count}} items',
     noMatch: {

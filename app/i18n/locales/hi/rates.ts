@@ -25,18 +25,17 @@ export const rates: Translation<typeof source> = {
     action: 'सारे भाव देखें',
   },
   trend: {
-    period_one: 'आज से',
-    period_other: 'पिछले {{count}} दिन',
+    period: 'पिछले {{dayCount}} दिन',
     range: 'सबसे कम {{low}} · सबसे ज़्यादा {{high}}',
     description:
-      '{{period}}: {{date}} को {{first}} था, अब {{last}} है। सबसे कम {{low}}, सबसे ज़्यादा {{high}}।',
+      'भाव का उतार-चढ़ाव: {{firstDate}} को {{firstRate}}, {{lastDate}} को {{lastRate}}। सबसे कम {{low}}, सबसे ज़्यादा {{high}}।',
     tooShort: 'यह भाव नया है, इसलिए अभी कोई उतार-चढ़ाव नहीं है।',
     offline: 'उतार-चढ़ाव देखने के लिए इंटरनेट चालू करें।',
     failed: 'भाव का उतार-चढ़ाव लोड नहीं हो पाया।',
   },
   search: {
     title: 'भाव खोजें',
-    label: 'अख़बार, गत्ता, फ़्रिज…',
+    label: 'खोजें: अख़बार, गत्ता, फ़्रिज',
     resultCount_one: '{{count}} चीज़',
     resultCount_other: '{{count}} चीज़ें',
     noMatch: {

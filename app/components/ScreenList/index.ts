@@ -1,0 +1,2 @@
+export { GroupedRow } from './GroupedRow';
+export { ScreenList } from './ScreenList';
