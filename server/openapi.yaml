@@ -877,7 +877,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
-          description: deletion_pending, draft_already_submitted, draft_expired, upload_limit_reached
+          description: draft_already_submitted, draft_expired, upload_limit_reached
         '413':
           content:
             application/json:

@@ -4,7 +4,7 @@ import struct
 from io import BytesIO
 from typing import IO, NamedTuple
 
-from PIL import ExifTags, Image, ImageOps
+from PIL import ExifTags, Image
 
 from tarazu.common.errors import ErrorCode, ServiceError
 
@@ -19,6 +19,17 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 PHOTO_LONG_SIDE = 1600
 THUMBNAIL_LONG_SIDE = 320
 JPEG_QUALITY = 82
+
+# ImageOps.exif_transpose also rewrites the other EXIF tags, and fails if one is malformed.
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # What Pillow raises for a damaged file, depending on the format and on where the damage is.
 DECODING_ERRORS = (
@@ -60,11 +71,10 @@ def _decode_image(content: bytes) -> Image.Image:
     orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
     image = _convert_to_8_bit(image)
     _shrink_image(image, PHOTO_LONG_SIDE)
-    image = _copy_pixels(image)
-    # Only this tag is carried over: exif_transpose fails on other tags that are malformed.
-    image.getexif()[ExifTags.Base.Orientation] = orientation
-    ImageOps.exif_transpose(image, in_place=True)
-    return image
+    image = _convert_to_rgb(image)
+    image.load()
+    transposition = TRANSPOSITION_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def _validate_header(image: Image.Image, content: bytes) -> None:
@@ -92,17 +102,16 @@ def _shrink_image(image: Image.Image, long_side: int) -> None:
     image.thumbnail((long_side, long_side), reducing_gap=1)
 
 
-def _copy_pixels(image: Image.Image) -> Image.Image:
-    """Return an RGB image with none of the metadata of `image`, and white for transparency."""
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    """Return `image` in RGB, with white for transparency."""
     if image.has_transparency_data:
         background = Image.new("RGBA", image.size, "white")
         image = Image.alpha_composite(background, image.convert("RGBA"))
-    copy = image.convert("RGB")
-    copy.info = {}
-    return copy
+    return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:
     buffer = BytesIO()
-    image.save(buffer, "JPEG", quality=JPEG_QUALITY)
+    # The encoder writes no metadata unless asked to, except for the source's comment.
+    image.save(buffer, "JPEG", quality=JPEG_QUALITY, comment=b"")
     return buffer.getvalue()

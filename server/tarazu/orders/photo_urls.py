@@ -21,7 +21,7 @@ class PhotoUrlBuilder:
         self.expires = (int(time.time()) // PERIOD_SECONDS + 2) * PERIOD_SECONDS
         self.signer = Signer(salt=SIGNER_SALT)
 
-    def build_url(self, photo_id: UUID, variant: PhotoVariant) -> str:
+    def build_url(self, photo_id: UUID | str, variant: PhotoVariant) -> str:
         signature = self.signer.signature(_format_payload(photo_id, variant, self.expires))
         query = f"expires={self.expires}&signature={signature}"
         return f"{self.root_url}photos/{photo_id}/{variant}?{query}"
@@ -38,5 +38,5 @@ def is_signature_valid(*, photo_id: UUID, variant: str, expires: int, signature:
         return False
 
 
-def _format_payload(photo_id: UUID, variant: str, expires: int) -> str:
+def _format_payload(photo_id: UUID | str, variant: str, expires: int) -> str:
     return f"{photo_id}/{variant}/{expires}"

@@ -3,16 +3,13 @@
 serializers/responses.py describes them in the OpenAPI file, and a test keeps the two equal.
 """
 
-from tarazu.orders.models import (
-    Order,
-    OrderEventType,
-    OrderPhoto,
-    OrderStatus,
-    PhotoVariant,
-    ReceiptLine,
-)
+from datetime import datetime
+from uuid import UUID
+
+from tarazu.orders.models import OrderEventType, OrderPhoto, PhotoVariant
+from tarazu.orders.models.photo import format_storage_key
 from tarazu.orders.photo_urls import PhotoUrlBuilder
-from tarazu.orders.selectors import OrderRow
+from tarazu.orders.selectors import OrderDetail, OrderRow
 from tarazu.slots.schedule import SLOT_DURATION
 
 JsonObject = dict[str, object]
@@ -35,10 +32,11 @@ def represent_order_row(row: OrderRow, url_builder: PhotoUrlBuilder) -> JsonObje
     }
 
 
-def represent_order(order: Order, url_builder: PhotoUrlBuilder) -> JsonObject:
-    events = list(order.events.values_list("type", "occurred_at", "actor"))
-    is_completed = order.status == OrderStatus.COMPLETED
-    receipt_lines = order.receipt_lines.all() if is_completed else ()
+def represent_order(order: OrderDetail, url_builder: PhotoUrlBuilder) -> JsonObject:
+    events = [
+        {"type": event_type, "occurredAt": occurred_at, "actor": actor}
+        for event_type, occurred_at, actor in order.event_rows
+    ]
     return {
         "id": order.id,
         "reference": order.reference,
@@ -54,73 +52,85 @@ def represent_order(order: Order, url_builder: PhotoUrlBuilder) -> JsonObject:
         "addressId": order.address_id,
         "address": _represent_address(order),
         "items": _represent_items(order),
-        "photos": [represent_photo(photo, url_builder) for photo in order.photos.all()],
-        "events": [
-            {"type": event_type, "occurredAt": occurred_at, "actor": actor}
-            for event_type, occurred_at, actor in events
-        ],
+        "photos": [_represent_photo_row(url_builder, *row) for row in order.photo_rows],
+        "events": events,
         "collector": _represent_collector(order),
         "quotedInr": order.quoted_inr,
         "finalInr": order.final_inr,
-        "receiptLines": [_represent_receipt_line(line) for line in receipt_lines],
+        "receiptLines": _represent_receipt_lines(order),
         "paymentMethod": order.payment_method or None,
         "cancelledBy": order.cancelled_by or None,
         "cancelReason": order.cancel_reason or None,
-        "isProblemReported": any(event[0] == OrderEventType.PROBLEM_REPORTED for event in events),
+        "isProblemReported": any(
+            event["type"] == OrderEventType.PROBLEM_REPORTED for event in events
+        ),
     }
 
 
 def represent_photo(photo: OrderPhoto, url_builder: PhotoUrlBuilder) -> JsonObject:
+    return _represent_photo_row(url_builder, photo.id, photo.width, photo.height, photo.uploaded_at)
+
+
+def _represent_photo_row(
+    url_builder: PhotoUrlBuilder,
+    photo_id: UUID | str,
+    width: int,
+    height: int,
+    uploaded_at: datetime | str,
+) -> JsonObject:
     return {
-        "id": photo.id,
-        "storageKey": photo.get_storage_key(),
-        "width": photo.width,
-        "height": photo.height,
-        "uploadedAt": photo.uploaded_at,
-        "url": url_builder.build_url(photo.id, PhotoVariant.FULL),
-        "thumbnailUrl": url_builder.build_url(photo.id, PhotoVariant.THUMBNAIL),
+        "id": photo_id,
+        "storageKey": format_storage_key(photo_id, PhotoVariant.FULL),
+        "width": width,
+        "height": height,
+        "uploadedAt": uploaded_at,
+        "url": url_builder.build_url(photo_id, PhotoVariant.FULL),
+        "thumbnailUrl": url_builder.build_url(photo_id, PhotoVariant.THUMBNAIL),
     }
 
 
-def _represent_address(order: Order) -> JsonObject:
+def _represent_address(order: OrderDetail) -> JsonObject:
     return {
         "label": order.address_label,
         "line1": order.address_line1,
         "landmark": order.address_landmark or None,
         "areaId": order.area_id,
-        "areaName": order.area.name,
-        "areaNameHi": order.area.name_hi or None,
+        "areaName": order.area_name,
+        "areaNameHi": order.area_name_hi or None,
         "pincode": order.address_pincode,
         "lat": order.address_lat,
         "lng": order.address_lng,
     }
 
 
-def _represent_items(order: Order) -> list[JsonObject]:
+def _represent_items(order: OrderDetail) -> list[JsonObject]:
     return [
         {
-            "categoryId": item.category_id,
-            "name": item.category.name,
-            "nameHi": item.category.name_hi or None,
-            "color": item.category.color,
-            "estWeightKg": item.est_weight_kg,
+            "categoryId": category_id,
+            "name": name,
+            "nameHi": name_hi or None,
+            "color": color,
+            "estWeightKg": est_weight_kg,
         }
-        for item in order.items.select_related("category")
+        for category_id, name, name_hi, color, est_weight_kg in order.item_rows
     ]
 
 
-def _represent_collector(order: Order) -> JsonObject | None:
-    if order.collector is None:
+def _represent_collector(order: OrderDetail) -> JsonObject | None:
+    if order.collector_id is None:
         return None
-    return {"name": order.collector.name, "phone": order.collector.phone if order.is_open else None}
+    return {"name": order.collector_name, "phone": order.collector_phone if order.is_open else None}
 
 
-def _represent_receipt_line(line: ReceiptLine) -> JsonObject:
-    return {
-        "name": line.name,
-        "nameHi": line.name_hi or None,
-        "unit": line.unit,
-        "quantity": line.quantity,
-        "rateInr": line.rate_inr,
-        "amountInr": line.amount_inr,
-    }
+def _represent_receipt_lines(order: OrderDetail) -> list[JsonObject]:
+    return [
+        {
+            "name": name,
+            "nameHi": name_hi or None,
+            "unit": unit,
+            "quantity": quantity,
+            "rateInr": rate_inr,
+            "amountInr": amount_inr,
+        }
+        for name, name_hi, unit, quantity, rate_inr, amount_inr in order.receipt_rows
+    ]

@@ -3,16 +3,17 @@
 from collections.abc import Collection
 from datetime import datetime
 from decimal import Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple, TypedDict, cast
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Count, OuterRef, Q, Subquery, Sum
+from django.db.models import Count, F, Func, JSONField, Model, OuterRef, Q, QuerySet, Subquery, Sum
+from django_stubs_ext import WithAnnotations
 
 from tarazu.accounts.models import User
 from tarazu.catalog.models import Unit
 from tarazu.common.errors import ErrorCode, ServiceError
-from tarazu.orders.models import Order, OrderItem, OrderPhoto, OrderStatus, ReceiptLine
+from tarazu.orders.models import Order, OrderEvent, OrderItem, OrderPhoto, OrderStatus, ReceiptLine
 
 PAGE_SIZE = 20
 
@@ -42,13 +43,39 @@ class OrderPage(NamedTuple):
     next_cursor: Cursor | None
 
 
+class OrderAnnotations(TypedDict):
+    area_name: str
+    area_name_hi: str
+    collector_name: str | None
+    collector_phone: str | None
+    item_rows: list[list[Any]]
+    photo_rows: list[list[Any]]
+    event_rows: list[list[Any]]
+    receipt_rows: list[list[Any]]
+
+
+OrderDetail = WithAnnotations[Order, OrderAnnotations]
+
+
 class Summary(NamedTuple):
     completed_order_count: int
     total_earnings_inr: Decimal
     sold_weight_kg: Decimal
 
 
-# Built once, because resolving the subqueries costs more than running them.
+class JsonRow(Func):
+    """Several columns as one JSON array, so that a subquery can return whole rows."""
+
+    function = "JSONB_BUILD_ARRAY"
+    output_field = JSONField()
+
+
+def _select_rows(model: type[Model], *field_names: str) -> ArraySubquery:
+    rows = model._default_manager.filter(order=OuterRef("id"))
+    return ArraySubquery(rows.values_list(JsonRow(*field_names)))
+
+
+# Both querysets are built once, because resolving their subqueries costs more than running them.
 _ORDER_ROWS = (
     Order.objects.annotate(
         category_ids=ArraySubquery(
@@ -58,6 +85,28 @@ _ORDER_ROWS = (
     )
     .order_by("-created_at", "-id")
     .values_list(*OrderRow._fields)
+)
+_ORDER_DETAILS = cast(
+    "QuerySet[OrderDetail]",
+    Order.objects.annotate(
+        area_name=F("area__name"),
+        area_name_hi=F("area__name_hi"),
+        collector_name=F("collector__name"),
+        collector_phone=F("collector__phone"),
+        item_rows=_select_rows(
+            OrderItem,
+            "category",
+            "category__name",
+            "category__name_hi",
+            "category__color",
+            "est_weight_kg",
+        ),
+        photo_rows=_select_rows(OrderPhoto, "id", "width", "height", "uploaded_at"),
+        event_rows=_select_rows(OrderEvent, "type", "occurred_at", "actor"),
+        receipt_rows=_select_rows(
+            ReceiptLine, "name", "name_hi", "unit", "quantity", "rate_inr", "amount_inr"
+        ),
+    ),
 )
 
 
@@ -77,9 +126,15 @@ def list_orders(*, user: User, statuses: Collection[str], cursor: Cursor | None)
     return OrderPage(rows[:PAGE_SIZE], Cursor(last_row.created_at, last_row.id))
 
 
-def get_order(*, user: User, order_id: UUID) -> Order:
+def list_order_details(*, user: User) -> QuerySet[OrderDetail]:
+    """Return every order of the user, oldest first."""
+    return _ORDER_DETAILS.filter(user=user).order_by("created_at")
+
+
+def get_order_detail(*, user: User, order_id: UUID) -> OrderDetail:
+    """Read the order and its rows in one query, and so from one snapshot of the database."""
     try:
-        return Order.objects.select_related("area", "collector").get(id=order_id, user=user)
+        return _ORDER_DETAILS.get(id=order_id, user_id=user.id)
     except Order.DoesNotExist:
         raise ServiceError(ErrorCode.NOT_FOUND, f"Order {order_id} does not exist.") from None
 

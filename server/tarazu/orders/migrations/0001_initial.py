@@ -60,7 +60,7 @@ class Migration(migrations.Migration):
                 ('cancelled_by', models.CharField(blank=True, choices=[('seller', 'Seller'), ('operator', 'Operator'), ('system', 'System')], max_length=8)),
                 ('cancel_reason', models.CharField(blank=True, max_length=500)),
                 ('address', models.ForeignKey(null=True, on_delete=django.db.models.deletion.SET_NULL, related_name='orders', to='addresses.address')),
-                ('area', models.ForeignKey(on_delete=django.db.models.deletion.PROTECT, related_name='+', to='areas.area')),
+                ('area', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.PROTECT, related_name='+', to='areas.area')),
                 ('collector', models.ForeignKey(null=True, on_delete=django.db.models.deletion.PROTECT, related_name='orders', to='orders.collector')),
                 ('user', models.ForeignKey(db_index=False, null=True, on_delete=django.db.models.deletion.PROTECT, related_name='orders', to=settings.AUTH_USER_MODEL, verbose_name='seller')),
             ],
@@ -167,6 +167,14 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name='order',
             index=models.Index(fields=['slot_start'], name='order_by_slot'),
+        ),
+        migrations.AddIndex(
+            model_name='order',
+            index=models.Index(condition=models.Q(('status__in', ('pending', 'confirmed'))), fields=['slot_start'], name='order_open_by_slot'),
+        ),
+        migrations.AddIndex(
+            model_name='order',
+            index=models.Index(fields=['area', 'slot_start'], name='order_by_area'),
         ),
         migrations.AddConstraint(
             model_name='order',

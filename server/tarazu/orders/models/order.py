@@ -73,7 +73,7 @@ class Order(UuidModel):
     address = models.ForeignKey(
         Address, on_delete=models.SET_NULL, null=True, related_name="orders"
     )
-    area = models.ForeignKey(Area, on_delete=models.PROTECT, related_name="+")
+    area = models.ForeignKey(Area, on_delete=models.PROTECT, related_name="+", db_index=False)
     address_label = models.CharField(max_length=MAX_FIELD_LENGTH, blank=True)
     address_line1 = models.CharField(max_length=MAX_FIELD_LENGTH, blank=True)
     address_landmark = models.CharField(max_length=MAX_FIELD_LENGTH, blank=True)
@@ -101,6 +101,12 @@ class Order(UuidModel):
             ),
             models.Index(fields=("status", "slot_start"), name="order_by_status"),
             models.Index(fields=("slot_start",), name="order_by_slot"),
+            models.Index(
+                fields=("slot_start",),
+                condition=Q(status__in=OPEN_STATUSES),
+                name="order_open_by_slot",
+            ),
+            models.Index(fields=("area", "slot_start"), name="order_by_area"),
         )
         constraints = (
             models.CheckConstraint(

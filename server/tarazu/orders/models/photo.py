@@ -1,5 +1,6 @@
 from datetime import timedelta
 from enum import StrEnum
+from uuid import UUID
 
 from django.conf import settings
 from django.db import models
@@ -17,6 +18,10 @@ class PhotoVariant(StrEnum):
     THUMBNAIL = "thumbnail"
 
 
+def format_storage_key(photo_id: UUID | str, variant: PhotoVariant) -> str:
+    return f"photos/{photo_id}/{variant}.jpg"
+
+
 class OrderDraft(UuidModel):
     """Holds photos until Submit, which creates an order with the same id.
 
@@ -30,10 +35,6 @@ class OrderDraft(UuidModel):
 
     def __str__(self) -> str:
         return f"Draft {self.id}"
-
-    @property
-    def is_expired(self) -> bool:
-        return self.created_at <= timezone.now() - DRAFT_LIFETIME
 
 
 class OrderPhoto(UuidModel):
@@ -69,4 +70,4 @@ class OrderPhoto(UuidModel):
         return f"Photo {self.id}"
 
     def get_storage_key(self, variant: PhotoVariant = PhotoVariant.FULL) -> str:
-        return f"photos/{self.id}/{variant}.jpg"
+        return format_storage_key(self.id, variant)

@@ -17,11 +17,7 @@ from tarazu.common.jobs import enqueue_on_commit
 from tarazu.common.renderers import encode_json
 from tarazu.orders.models import Actor, Order, OrderDraft, OrderEventType, OrderItem, OrderPhoto
 from tarazu.orders.references import insert_with_unique_reference
-from tarazu.orders.services.drafts import (
-    get_live_draft,
-    get_submitted_order,
-    require_no_deletion_request,
-)
+from tarazu.orders.services.drafts import lock_live_draft, require_no_deletion_request
 from tarazu.orders.services.transitions import record_event
 from tarazu.orders.tasks import delete_discarded_photos
 from tarazu.slots.services import reserve_slot
@@ -54,7 +50,7 @@ def create_order(
     request_digest = _compute_digest(photo_ids, items, address_id, slot_start, notes)
     # This lock also makes a repeated Submit wait until the first one has committed.
     user = lock_user(user_id=user.id)
-    if submitted_order := get_submitted_order(user=user, draft_id=draft_id):
+    if submitted_order := Order.objects.filter(id=draft_id, user=user).first():
         if submitted_order.request_digest != request_digest:
             raise ServiceError(
                 ErrorCode.DRAFT_ALREADY_SUBMITTED,
@@ -63,7 +59,7 @@ def create_order(
         return BookingResult(submitted_order, is_created=False)
 
     require_no_deletion_request(user)
-    draft = get_live_draft(user=user, draft_id=draft_id)
+    draft = lock_live_draft(user=user, draft_id=draft_id)
     address = lock_address(user=user, address_id=address_id)
     require_active_area(address.area)
     _require_open_order_allowed(user)

@@ -5,6 +5,7 @@ from typing import IO
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Count, Exists, OuterRef, Q
 from django.utils import timezone
 
 from tarazu.accounts.models import User
@@ -12,10 +13,18 @@ from tarazu.addresses.services import lock_user
 from tarazu.common.errors import ErrorCode, ServiceError
 from tarazu.orders.images import process_photo
 from tarazu.orders.models import Order, OrderDraft, OrderPhoto, PhotoVariant
+from tarazu.orders.models.photo import DRAFT_LIFETIME
 from tarazu.orders.photo_files import write_photo
 
 MAX_DRAFTS_PER_DAY = 30
 MAX_UPLOADS_PER_DRAFT = 30
+
+# The number of photos of each draft that is not an order yet.
+_PHOTO_COUNTS = (
+    OrderDraft.objects.filter(~Exists(Order.objects.filter(id=OuterRef("id"))))
+    .annotate(photo_count=Count("photos"))
+    .values_list("photo_count", flat=True)
+)
 
 
 @transaction.atomic
@@ -38,29 +47,20 @@ def upload_photo(*, user: User, draft_id: UUID, upload: IO[bytes]) -> OrderPhoto
     write_photo(photo, PhotoVariant.FULL, processed.content)
     write_photo(photo, PhotoVariant.THUMBNAIL, processed.thumbnail_content)
     with transaction.atomic():
+        lock_live_draft(user=user, draft_id=draft_id)
         # Submit or a parallel upload may have come first.
-        _require_upload_allowed(lock_user(user_id=user.id), draft_id)
+        _require_upload_allowed(user, draft_id)
         photo.draft_id = draft_id
         photo.save(update_fields=["draft"])
     return photo
 
 
-def get_live_draft(*, user: User, draft_id: UUID) -> OrderDraft:
-    """Return the user's draft. A purged draft leaves no row, so an unknown id counts as expired."""
-    draft = OrderDraft.objects.filter(id=draft_id).first()
-    if draft is not None and draft.user_id != user.id:
-        raise ServiceError(ErrorCode.NOT_FOUND, f"Draft {draft_id} does not exist.")
-    if draft is None or draft.is_expired:
-        raise ServiceError(ErrorCode.DRAFT_EXPIRED, f"Draft {draft_id} has expired.")
-    return draft
-
-
-def get_submitted_order(*, user: User, draft_id: UUID) -> Order | None:
-    """Return the order that the draft became, if it has been submitted."""
-    order = Order.objects.filter(id=draft_id).first()
-    if order is not None and order.user_id != user.id:
-        raise ServiceError(ErrorCode.NOT_FOUND, f"Draft {draft_id} does not exist.")
-    return order
+def lock_live_draft(*, user: User, draft_id: UUID) -> OrderDraft:
+    """Lock the user's draft, which keeps uploads and Submit from overlapping."""
+    try:
+        return OrderDraft.objects.select_for_update().get(_match_live_draft(user, draft_id))
+    except OrderDraft.DoesNotExist:
+        raise _explain_unusable_draft(user, draft_id) from None
 
 
 def require_no_deletion_request(user: User) -> None:
@@ -69,11 +69,27 @@ def require_no_deletion_request(user: User) -> None:
 
 
 def _require_upload_allowed(user: User, draft_id: UUID) -> None:
-    require_no_deletion_request(user)
-    if get_submitted_order(user=user, draft_id=draft_id) is not None:
-        raise ServiceError(ErrorCode.DRAFT_ALREADY_SUBMITTED, f"Draft {draft_id} is an order.")
-    if get_live_draft(user=user, draft_id=draft_id).photos.count() >= MAX_UPLOADS_PER_DRAFT:
+    try:
+        photo_count = _PHOTO_COUNTS.get(_match_live_draft(user, draft_id))
+    except OrderDraft.DoesNotExist:
+        raise _explain_unusable_draft(user, draft_id) from None
+    if photo_count >= MAX_UPLOADS_PER_DRAFT:
         raise ServiceError(
             ErrorCode.UPLOAD_LIMIT_REACHED,
             f"Draft {draft_id} already has {MAX_UPLOADS_PER_DRAFT} uploads.",
         )
+
+
+def _match_live_draft(user: User, draft_id: UUID) -> Q:
+    return Q(id=draft_id, user=user.id, created_at__gt=timezone.now() - DRAFT_LIFETIME)
+
+
+def _explain_unusable_draft(user: User, draft_id: UUID) -> ServiceError:
+    order = Order.objects.filter(id=draft_id).first()
+    record = order or OrderDraft.objects.filter(id=draft_id).first()
+    if record is not None and record.user_id != user.id:
+        return ServiceError(ErrorCode.NOT_FOUND, f"Draft {draft_id} does not exist.")
+    if order is not None:
+        return ServiceError(ErrorCode.DRAFT_ALREADY_SUBMITTED, f"Draft {draft_id} is an order.")
+    # A purged draft leaves no row, so an unknown id counts as expired.
+    return ServiceError(ErrorCode.DRAFT_EXPIRED, f"Draft {draft_id} has expired.")

@@ -5,7 +5,7 @@
     pending, confirmed --cancel--> cancelled
 
 Each function expects its caller to hold the order's row lock. Locks are always taken in this
-sequence: user, address, orders by id, slots by start.
+sequence: user, draft, address, orders by id, slots by start.
 """
 
 from datetime import datetime

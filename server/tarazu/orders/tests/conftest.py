@@ -9,10 +9,9 @@ from tarazu.orders.tests.helpers import NOW, build_booking_body
 
 
 @pytest.fixture(autouse=True)
-def clock(time_machine):
+def freeze_time(clock):
     """Stops the time at 08:00 IST, when every slot of the day is still ahead."""
-    time_machine.move_to(NOW, tick=False)
-    return time_machine
+    clock.move_to(NOW, tick=False)
 
 
 @pytest.fixture

@@ -47,7 +47,7 @@ def test_purge_deletes_unlisted_photos_whose_task_was_lost(
 
 def test_purge_deletes_the_files_of_an_interrupted_upload(api_client, draft, bucket, clock):
     with (
-        patch("tarazu.orders.services.drafts.lock_user", side_effect=SystemExit),
+        patch("tarazu.orders.services.drafts.lock_live_draft", side_effect=SystemExit),
         pytest.raises(SystemExit),
     ):
         post_photo(api_client, draft.id)

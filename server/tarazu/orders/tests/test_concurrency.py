@@ -12,7 +12,7 @@ from tarazu.addresses.tests.factories import build_address_body
 from tarazu.areas.tests.factories import AreaFactory
 from tarazu.common.tests.helpers import run_in_parallel
 from tarazu.notifications.models import SmsMessage
-from tarazu.orders.models import Order
+from tarazu.orders.models import Order, OrderPhoto
 from tarazu.orders.services.operator_actions import StaleOrderError, confirm_order
 from tarazu.orders.tasks import send_pickup_reminders
 from tarazu.orders.tests.factories import OrderDraftFactory, OrderFactory, OrderPhotoFactory
@@ -93,6 +93,17 @@ def test_upload_limit_holds(create_api_client, seller, draft):
     )
 
     assert outcomes == {(201, None): 1, (409, "upload_limit_reached"): 3}
+
+
+def test_upload_during_submit_leaves_no_photo_in_the_draft(api_client, prepare_post, seller):
+    for _ in range(RACE_COUNT):
+        body = build_booking_body(seller)
+        upload = partial(post_photo, api_client, body["draftId"])
+
+        response, _ = run_in_parallel([prepare_post(seller, "/orders", body), upload])
+
+        assert [photo["id"] for photo in response.json()["photos"]] == body["photoIds"]
+        assert not OrderPhoto.objects.filter(draft=body["draftId"]).exists()
 
 
 def test_orders_swap_slots_without_deadlock_or_miscount(create_api_client):

@@ -3,7 +3,7 @@ from io import BytesIO
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageOps
 
 from tarazu.common.errors import ErrorCode, ServiceError
 from tarazu.orders.images import process_photo
@@ -48,9 +48,25 @@ def test_orientation_is_applied_in_every_format(image_format):
     assert decode_result(content).size == (30, 40)
 
 
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_every_orientation_is_applied_as_pillow_does(orientation):
+    image = Image.new("RGB", (64, 32), "black")
+    image.paste("white", (0, 0, 16, 16))
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    content = encode_image(image, "PNG", exif=image.getexif())
+
+    expected_image = ImageOps.exif_transpose(Image.open(BytesIO(content)))
+
+    assert decode_result(content).tobytes() == expected_image.tobytes()
+
+
 def test_metadata_is_removed_from_photo_and_thumbnail():
     content = encode_image(
-        Image.new("RGB", (40, 30)), exif=create_camera_exif(), comment="Home", xmp=b"<x>Home</x>"
+        Image.new("RGB", (40, 30)),
+        exif=create_camera_exif(),
+        comment="Home",
+        xmp=b"<x>Home</x>",
+        icc_profile=b"Home",
     )
 
     processed = process_photo(BytesIO(content))

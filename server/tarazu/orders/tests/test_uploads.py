@@ -125,6 +125,12 @@ def test_upload_to_a_submitted_draft_is_refused(api_client, booking_body):
     assert get_refusal(response) == (409, "draft_already_submitted")
 
 
+def test_upload_to_a_submitted_and_purged_draft_points_to_the_order(api_client, seller):
+    response = post_photo(api_client, OrderFactory(user=seller).id)
+
+    assert get_refusal(response) == (409, "draft_already_submitted")
+
+
 def test_upload_during_a_store_outage_is_not_acknowledged(api_client, draft, object_store_outage):
     with object_store_outage:
         response = post_photo(api_client, draft.id)

@@ -42,7 +42,7 @@ def parse_input(serializer_class: type[Serializer[None]], data: Any) -> dict[str
 def create_order_response(
     request: Request, order_id: UUID, status_code: int = status.HTTP_200_OK
 ) -> Response:
-    order = selectors.get_order(user=get_seller(request), order_id=order_id)
+    order = selectors.get_order_detail(user=get_seller(request), order_id=order_id)
     return Response(represent_order(order, PhotoUrlBuilder(request)), status_code)
 
 

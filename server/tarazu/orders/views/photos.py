@@ -27,14 +27,16 @@ from tarazu.orders.views.orders import parse_input
 
 # Room for the multipart boundaries and part headers around the file.
 MULTIPART_OVERHEAD_BYTES = 4096
-DRAFT_ERRORS = (ErrorCode.DELETION_PENDING, ErrorCode.UPLOAD_LIMIT_REACHED)
 
 
 class DraftView(APIView):
     @extend_schema(
         operation_id="createDraft",
         request=None,
-        responses={201: DraftSerializer, **describe_errors(*DRAFT_ERRORS)},
+        responses={
+            201: DraftSerializer,
+            **describe_errors(ErrorCode.DELETION_PENDING, ErrorCode.UPLOAD_LIMIT_REACHED),
+        },
     )
     def post(self, request: Request) -> Response:
         """Create a draft to upload photos to. It holds no slot and expires after 7 days."""
@@ -52,7 +54,7 @@ class PhotoUploadView(APIView):
             201: OrderPhotoSerializer,
             **describe_errors(
                 *BODY_ERRORS,
-                *DRAFT_ERRORS,
+                ErrorCode.UPLOAD_LIMIT_REACHED,
                 ErrorCode.NOT_FOUND,
                 ErrorCode.DRAFT_ALREADY_SUBMITTED,
                 ErrorCode.DRAFT_EXPIRED,
