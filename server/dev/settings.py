@@ -18,3 +18,8 @@ CSRF_COOKIE_SECURE = False
 
 LOGGING["formatters"]["plain"] = {"format": "{levelname} {name} {message}", "style": "{"}
 LOGGING["handlers"]["console"]["formatter"] = "plain"
+LOGGING["loggers"]["celery"] = {"level": "WARNING"}
+# The preview polls /dev/sms each second, and static files would bury the API's lines.
+LOGGING["loggers"]["tarazu.request"] = {
+    "filters": [lambda record: not record.route.startswith(("/dev/sms", "/static/"))]
+}

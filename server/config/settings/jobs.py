@@ -13,7 +13,12 @@ _redis_timeouts = {"socket_timeout": 1, "socket_connect_timeout": 1}
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_TIMEOUT = 1
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:", **_redis_timeouts}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
+    # A publisher connects once. Workers keep reconnecting, by the setting above.
+    "max_retries": 0,
+    **_redis_timeouts,
+}
 # A request never waits for Redis to recover: periodic sweeps pick up whatever was not published.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_IGNORE_RESULT = True

@@ -1,3 +1,4 @@
+from django.db import DEFAULT_DB_ALIAS
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 
@@ -13,4 +14,6 @@ class BearerTokenAuthentication(TokenAuthentication):
         if token is None:
             raise AuthenticationFailed
         record_token_use(token=token)
-        return token.user, token
+        # Most views need only the id, and joining the user row nearly doubles this lookup's CPU.
+        # The other fields are deferred: `load_seller` reads them in one query.
+        return User.from_db(DEFAULT_DB_ALIAS, ["id"], [token.user_id]), token

@@ -34,6 +34,10 @@ class User(UuidModel, AbstractUser):
                 condition=Q(phone__isnull=True, username__isnull=False)
                 | Q(phone__isnull=False, username__isnull=True, is_staff=False, is_superuser=False),
             ),
+            # Token authentication does not read the user row, so it would ignore `is_active`.
+            models.CheckConstraint(
+                name="user_seller_is_active", condition=Q(phone__isnull=True) | Q(is_active=True)
+            ),
         ]
         indexes = [
             models.Index(

@@ -24,4 +24,5 @@ class PinRequestThrottle(BaseThrottle):
         count_pin_request(
             phone=serializer.validated_data["phone"], ip_address=self.get_ident(request)
         )
+        # A refusal is raised above, because it carries more than DRF's `wait()` can.
         return True

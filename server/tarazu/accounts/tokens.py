@@ -24,13 +24,13 @@ def issue_token(*, user: User) -> str:
 
 
 def find_valid_token(*, key: str) -> Token | None:
-    """Return the token for `key` with its user, or None if it is expired or revoked."""
+    """Return the token for `key`, or None if it is expired or revoked."""
     try:
-        token = Token.objects.select_related("user").get(digest=hash_token_key(key))
+        token = Token.objects.get(digest=hash_token_key(key))
     except Token.DoesNotExist:
         return None
     is_expired = timezone.now() - token.last_used_at >= TOKEN_IDLE_TIMEOUT
-    return token if token.user.is_active and not is_expired else None
+    return None if is_expired else token
 
 
 def record_token_use(*, token: Token) -> None:

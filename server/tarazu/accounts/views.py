@@ -25,8 +25,13 @@ from tarazu.common.views import PublicApiView
 
 
 def get_seller(request: Request) -> User:
-    """Return the user of a request that passed the IsAuthenticated permission."""
+    """Return the user of an authenticated request, with only its id loaded."""
     return cast(User, request.user)
+
+
+def load_seller(request: Request) -> User:
+    """Return the user of an authenticated request, with every field loaded."""
+    return User.objects.get(id=get_seller(request).id)
 
 
 class RequestCodeView(PublicApiView):
@@ -93,7 +98,7 @@ class MeView(APIView):
     @extend_schema(operation_id="getMe", responses={200: UserSerializer, **describe_errors()})
     def get(self, request: Request) -> Response:
         """Return the signed-in seller."""
-        return Response(UserSerializer(get_seller(request)).data)
+        return Response(UserSerializer(load_seller(request)).data)
 
     @extend_schema(
         operation_id="updateMe",
@@ -104,6 +109,6 @@ class MeView(APIView):
         """Change the seller's area, or the language of their SMS messages."""
         serializer = ProfileSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
-        seller = get_seller(request)
+        seller = load_seller(request)
         services.update_profile(user=seller, **serializer.validated_data)
         return Response(UserSerializer(seller).data)

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from typing import Any
 
 from botocore.exceptions import BotoCoreError, ClientError
+from django.contrib.auth import get_user_model
 from django.core.exceptions import SuspiciousOperation
 from django.db import InterfaceError, OperationalError
 from django.http import Http404, JsonResponse, UnreadablePostError
@@ -47,14 +48,12 @@ def convert_exception(exception: Exception) -> ServiceError | None:
         return convert_validation_error(exception)
     if isinstance(exception, exceptions.NotAuthenticated | exceptions.AuthenticationFailed):
         return ServiceError(ErrorCode.NOT_AUTHENTICATED, "Token is missing, expired or revoked.")
+    if isinstance(exception, get_user_model().DoesNotExist):
+        return ServiceError(ErrorCode.NOT_AUTHENTICATED, "User was erased during the request.")
     if isinstance(exception, Http404 | exceptions.NotFound):
         return ServiceError(ErrorCode.NOT_FOUND, "Resource does not exist.")
     if isinstance(exception, exceptions.MethodNotAllowed):
         return ServiceError(ErrorCode.METHOD_NOT_ALLOWED, str(exception))
-    if isinstance(exception, exceptions.Throttled):
-        return ServiceError(
-            ErrorCode.RATE_LIMITED, "Rate limit is exceeded.", retry_after_seconds=exception.wait
-        )
     if isinstance(exception, UNREADABLE_BODY_ERRORS):
         message = f"Request is malformed: {exception}"
         return ServiceError(ErrorCode.VALIDATION_FAILED, message, fields={"body": ["malformed"]})

@@ -30,10 +30,10 @@ class SmsMessageAdmin(ReadOnlyModelAdmin):
         "last_error",
     )
 
-    @display(description="Status", ordering="status", label=STATUS_COLORS)
+    @display(description="Status", ordering="status", label=STATUS_COLORS)  # type: ignore[untyped-decorator]
     def get_status(self, message: SmsMessage) -> tuple[str, str]:
         return message.status, message.get_status_display()
 
-    @display(description="Text")
+    @admin.display(description="Text")
     def get_text(self, message: SmsMessage) -> str:
         return render_stored_text(message)

@@ -11,7 +11,6 @@ from django.template.loader import render_to_string
 from django.urls import URLPattern, path, reverse
 from django.utils import dateformat, timezone
 from kombu.exceptions import OperationalError as BrokerError
-from unfold.decorators import display
 
 from tarazu.common.admin import ReadOnlyModelAdmin
 from tarazu.orders.models import OPEN_STATUSES
@@ -50,19 +49,19 @@ class DeletionRequestAdmin(ReadOnlyModelAdmin):
     def has_fulfil_permission(self, request: HttpRequest) -> bool:
         return request.user.has_perm("privacy.fulfil_deletionrequest")
 
-    @display(description="Requested on", ordering="deletion_requested_at")
+    @admin.display(description="Requested on", ordering="deletion_requested_at")
     def get_request_date(self, seller: DeletionRequest) -> str:
         return format_date(seller.deletion_requested_at)
 
-    @display(description="Due by", ordering="deletion_requested_at")
+    @admin.display(description="Due by", ordering="deletion_requested_at")
     def get_due_date(self, seller: DeletionRequest) -> str:
         return format_date(seller.deletion_due_at)
 
-    @display(description="Open pickups")
+    @admin.display(description="Open pickups")
     def get_open_order_count(self, seller: Any) -> int:
         return int(seller.open_order_count)
 
-    @display(description="Action")
+    @admin.display(description="Action")
     def render_fulfil_link(self, seller: DeletionRequest) -> str:
         url = reverse("admin:privacy_deletionrequest_fulfil", args=[seller.id])
         return render_to_string("admin/privacy/fulfil_link.html", {"url": url})
@@ -90,4 +89,6 @@ def start_erasure(request: HttpRequest, user_id: UUID) -> None:
         messages.error(request, "Erasure could not start, and nothing was erased. Try again soon.")
     else:
         # The message is stored in a cookie or session, so it must not name the seller.
-        messages.success(request, "Erasure has started. The request leaves this list when it ends.")
+        messages.success(
+            request, "Erasure has started. Reload in a moment, and the request is gone."
+        )

@@ -16,6 +16,7 @@ from tarazu.accounts.throttles import get_ip_address
 from tarazu.accounts.validation import clean_phone, clean_pin
 from tarazu.common.errors import ServiceError
 from tarazu.common.languages import Language
+from tarazu.common.phones import format_phone
 from tarazu.privacy.page_texts import PAGE_TEXTS
 from tarazu.privacy.services import request_deletion
 
@@ -43,9 +44,9 @@ def handle_phone_step(request: HttpRequest) -> HttpResponse:
     except ServiceError as error:
         error_text = describe_error(request, error)
         if error.details.get("has_live_pin"):
-            return render_page(request, "delete_pin", phone=phone, notice=error_text)
+            return render_pin_page(request, phone, notice=error_text)
         return render_page(request, "delete_phone", phone=typed_phone, error=error_text)
-    return render_page(request, "delete_pin", phone=phone)
+    return render_pin_page(request, phone)
 
 
 def handle_pin_step(request: HttpRequest) -> HttpResponse:
@@ -59,9 +60,9 @@ def handle_pin_step(request: HttpRequest) -> HttpResponse:
         pins.verify_pin(phone=phone, pin=clean_pin(typed_pin))
     except ValidationError:
         error_text = get_texts(request)["pin_invalid"]
-        return render_page(request, "delete_pin", phone=phone, pin=typed_pin, error=error_text)
+        return render_pin_page(request, phone, pin=typed_pin, error=error_text)
     except ServiceError as error:
-        return render_page(request, "delete_pin", phone=phone, error=describe_error(request, error))
+        return render_pin_page(request, phone, error=describe_error(request, error))
 
     # Only now, with the number verified, may the page say whether it has an account.
     seller = User.objects.filter(phone=phone).first()
@@ -87,6 +88,10 @@ def get_texts(request: HttpRequest) -> dict[str, str]:
     return PAGE_TEXTS[get_page_language(request)]
 
 
+def render_pin_page(request: HttpRequest, phone: str, **context: object) -> HttpResponse:
+    return render_page(request, "delete_pin", phone=format_phone(phone), **context)
+
+
 def render_page(request: HttpRequest, name: str, **context: object) -> HttpResponse:
     language = get_page_language(request)
     context |= {
@@ -95,6 +100,7 @@ def render_page(request: HttpRequest, name: str, **context: object) -> HttpRespo
         "text": get_texts(request),
         "business_name": settings.BUSINESS_NAME,
         "support_phone": settings.SUPPORT_PHONE,
+        "formatted_support_phone": format_phone(settings.SUPPORT_PHONE),
         "support_email": settings.SUPPORT_EMAIL,
     }
     with translation.override(language):

@@ -8,7 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from tarazu.accounts.serializers import UserSerializer
-from tarazu.accounts.views import get_seller
+from tarazu.accounts.views import get_seller, load_seller
 from tarazu.common.schema import describe_errors
 from tarazu.common.views import PublicApiView
 from tarazu.orders.photo_urls import PhotoUrlBuilder
@@ -56,4 +56,4 @@ class DataExportView(APIView):
     def get(self, request: Request) -> Response:
         """Return everything stored about the seller, as a document for them to keep."""
         url_builder = PhotoUrlBuilder(request)
-        return Response(build_data_export(user=get_seller(request), url_builder=url_builder))
+        return Response(build_data_export(user=load_seller(request), url_builder=url_builder))

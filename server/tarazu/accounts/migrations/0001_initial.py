@@ -82,4 +82,8 @@ class Migration(migrations.Migration):
             model_name='user',
             constraint=models.CheckConstraint(condition=models.Q(models.Q(('phone__isnull', True), ('username__isnull', False)), models.Q(('is_staff', False), ('is_superuser', False), ('phone__isnull', False), ('username__isnull', True)), _connector='OR'), name='user_is_seller_or_staff'),
         ),
+        migrations.AddConstraint(
+            model_name='user',
+            constraint=models.CheckConstraint(condition=models.Q(('phone__isnull', True), ('is_active', True), _connector='OR'), name='user_seller_is_active'),
+        ),
     ]

@@ -1,7 +1,9 @@
 from datetime import timedelta
+from unittest import mock
 
 import pytest
 
+from tarazu.accounts.authentication import BearerTokenAuthentication
 from tarazu.accounts.models import Token
 from tarazu.accounts.tasks import purge_expired_credentials
 from tarazu.accounts.tokens import issue_token
@@ -26,9 +28,25 @@ def test_stored_digest_is_not_a_key(seller, anonymous_client):
     assert anonymous_client.get("/me", headers=headers).status_code == 401
 
 
-def test_authentication_is_one_query(api_client, django_assert_num_queries):
+def test_authentication_is_one_query(seller, django_assert_num_queries):
+    key = issue_token(user=seller)
+
     with django_assert_num_queries(1):
+        user, _ = BearerTokenAuthentication().authenticate_credentials(key)
+
+    assert user == seller
+
+
+def test_profile_fields_load_in_one_more_query(api_client, django_assert_num_queries):
+    with django_assert_num_queries(2):
         api_client.get("/me")
+
+
+def test_user_erased_during_the_request_gets_a_401(api_client, seller):
+    with mock.patch("tarazu.accounts.authentication.record_token_use") as record_use:
+        record_use.side_effect = lambda token: seller.delete()
+
+        assert api_client.get("/me").status_code == 401
 
 
 def test_sign_out_revokes_the_token(api_client):

@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tarazu.common.phones import normalize_phone
+from tarazu.common.phones import format_phone, normalize_phone
 
 
 @pytest.mark.parametrize(
@@ -39,3 +39,10 @@ def test_refuses_other_numbers(text):
 @given(st.integers(6_000_000_000, 9_999_999_999), st.sampled_from(["", "0", "91", "+91"]))
 def test_keeps_every_digit_of_a_valid_number(number, prefix):
     assert normalize_phone(f"{prefix}{number}") == f"+91{number}"
+
+
+@pytest.mark.parametrize(
+    ("phone", "expected"), [("+919876543210", "+91 98765 43210"), ("18001234", "18001234")]
+)
+def test_formats_only_10_digit_indian_numbers(phone, expected):
+    assert format_phone(phone) == expected

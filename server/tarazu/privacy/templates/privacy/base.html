@@ -7,6 +7,7 @@
   <title>{% block title %}{{ text.delete_title }}{% endblock %} · Tarazu</title>
   <link rel="icon" href="{% static 'common/logo.svg' %}">
   <link rel="stylesheet" href="{% static 'privacy/pages.css' %}">
+  <link rel="stylesheet" href="{% static 'privacy/forms.css' %}">
 </head>
 <body>
   <header class="hero">
@@ -27,7 +28,7 @@
     <div class="card">
       <a class="row" href="tel:{{ support_phone }}">
         <span class="tile green">{% include "privacy/icon.html" with name="phone" %}</span>
-        <span><strong>{{ text.call }}</strong>{{ support_phone }}</span>
+        <span><strong>{{ text.call }}</strong>{{ formatted_support_phone }}</span>
       </a>
       <a class="row" href="mailto:{{ support_email }}">
         <span class="tile blue">{% include "privacy/icon.html" with name="mail" %}</span>
