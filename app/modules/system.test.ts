@@ -1,10 +1,40 @@
 import { Linking, Share } from 'react-native';
+import { shareAsync } from 'expo-sharing';
 import BootSplash from 'react-native-bootsplash';
 
 import { system } from './system';
 
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+/** Maps a URI to the file's content. */
+const mockFiles = new Map();
+
+jest.mock('expo-file-system', () => {
+  class MockEntry {
+    constructor(parent, name) {
+      this.uri = `${parent.uri}/${name}`;
+    }
+    get exists() {
+      return [...mockFiles.keys()].some(uri => uri.startsWith(this.uri));
+    }
+    create() {}
+    write(content) {
+      mockFiles.set(this.uri, content);
+    }
+    delete() {
+      mockFiles.clear();
+    }
+  }
+  return {
+    Directory: MockEntry,
+    File: MockEntry,
+    Paths: { cache: { uri: 'file:///cache' } },
+  };
+});
+
+const JSON_FILE = { title: 'My data', fileName: 'data.json', json: '{"a":1}' };
 const TEL_URL = 'tel:+919876543210';
 
 beforeEach(() => jest.clearAllMocks());
@@ -58,4 +88,22 @@ test('shares text with a title for each platform', async () => {
     { title: 'Receipt', message: '₹310' },
     { subject: 'Receipt' },
   );
+});
+
+test('shares JSON as a file', async () => {
+  await system.shareJsonFile(JSON_FILE);
+
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  expect([mockFiles.get(uri), mimeType]).toEqual([
+    '{"a":1}',
+    'application/json',
+  ]);
+});
+
+test('deletes the files that it shared', async () => {
+  await system.shareJsonFile(JSON_FILE);
+
+  system.deleteSharedFiles();
+
+  expect(mockFiles.size).toBe(0);
 });

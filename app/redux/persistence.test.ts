@@ -109,3 +109,14 @@ describe.each(['{"queries":', 'null', '{"queries":"7","token":"[]"}'])(
     });
   },
 );
+
+test('deletes a shared data export on sign-out', async () => {
+  const deleteSharedFiles = jest.fn();
+  const { store } = await startStore({
+    services: { system: { deleteSharedFiles } },
+  });
+
+  store.dispatch(signOut());
+
+  expect(deleteSharedFiles).toHaveBeenCalledTimes(1);
+});

@@ -40,6 +40,7 @@ export function createPersistedStore(
     matcher: isAnyOf(signedIn, signedOut, sessionExpired),
     effect: (_action, { dispatch }) => {
       dispatch(api.util.resetApiState());
+      dependencies.services.system.deleteSharedFiles();
     },
   });
 

@@ -100,6 +100,14 @@ export interface SystemService {
   /** Rejects if no installed app handles `url`. */
   openUrl(url: string): Promise<void>;
   shareText(content: { title: string; message: string }): Promise<void>;
+  /** For content that may exceed Android's size limit on shared text. */
+  shareJsonFile(file: {
+    title: string;
+    fileName: string;
+    json: string;
+  }): Promise<void>;
+  /** A shared file is kept until this call, because the receiving app may read it late. */
+  deleteSharedFiles(): void;
 }
 
 /** Everything that the app needs from the device. The entry point supplies it. */

@@ -101,6 +101,8 @@ export function createTestServices(
       openAppSettings: async () => {},
       openUrl: async () => {},
       shareText: async () => {},
+      shareJsonFile: async () => {},
+      deleteSharedFiles: doNothing,
       ...overrides.system,
     },
   };

@@ -10,6 +10,8 @@ export const system: SystemService = {
     recordActivity({ type: 'openSettings', text: 'App settings' }),
   openUrl: url => recordActivity({ type: 'openUrl', text: url }),
   shareText: ({ message }) => recordActivity({ type: 'share', text: message }),
+  shareJsonFile: ({ json }) => recordActivity({ type: 'share', text: json }),
+  deleteSharedFiles() {},
 };
 
 export const haptics: HapticsService = {
