@@ -1,8 +1,6 @@
-export const BookPickupScreen = (): null => null;
-export const CameraScreen = (): null => null;
-export {
-  addBookingListeners,
-  bookingSlice,
-  storedBookingSchema,
-  uploadsSlice,
-} from './slice';
+export { storedBookingSchema } from './draft';
+export { addBookingListeners } from './listeners';
+export { BookPickupScreen } from './screens/BookPickupScreen';
+export { CameraScreen } from './screens/CameraScreen';
+export { bookingSlice } from './slice';
+export { uploadsSlice } from './uploadsSlice';
