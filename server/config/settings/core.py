@@ -12,6 +12,7 @@ INSTALLED_APPS = [
     "django.contrib.postgres",
     "django.contrib.sessions",
     "django.contrib.staticfiles",
+    "axes",
     "drf_spectacular",
     "import_export",
     "rest_framework",
@@ -24,6 +25,7 @@ INSTALLED_APPS = [
     "tarazu.addresses",
     "tarazu.orders",
     "tarazu.privacy",
+    "tarazu.backoffice",
 ]
 
 MIDDLEWARE = [
@@ -36,6 +38,7 @@ MIDDLEWARE = [
     "tarazu.common.middleware.PageMessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "tarazu.common.middleware.NoStoreMiddleware",
+    "axes.middleware.AxesMiddleware",
 ]
 
 # Paths that serve HTML. Every other path is the API, which skips the Page* middleware.
@@ -49,6 +52,8 @@ AUTH_USER_MODEL = "accounts.User"
 TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
+        # Listed first, so that its templates override Unfold's.
+        "DIRS": [BASE_DIR / "tarazu" / "backoffice" / "templates"],
         "APP_DIRS": True,
         "OPTIONS": {
             "context_processors": [

@@ -11,6 +11,7 @@ from dev.seed.files import read_logins
 from dev.seed.orders import create_orders, create_seller, restore_photos
 from tarazu.accounts.models import User
 from tarazu.areas.models import Area
+from tarazu.backoffice.permissions import OPERATORS_GROUP_NAME
 
 OBJECT_STORE_TIMEOUT_SECONDS = 60
 
@@ -48,8 +49,7 @@ def create_sample_data(logins: dict[str, str]) -> None:
     operator = User.objects.create_user(
         logins["operatorUsername"], password=logins["operatorPassword"], is_staff=True
     )
-    # Migrating creates the group and gives it its permissions.
-    operator.groups.add(Group.objects.get_or_create(name="Operators")[0])
+    operator.groups.add(Group.objects.get(name=OPERATORS_GROUP_NAME))
     create_areas()
     create_categories()
     create_rates(operator)

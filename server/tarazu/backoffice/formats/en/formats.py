@@ -1,0 +1,3 @@
+DATE_FORMAT = "j M Y"
+DATETIME_FORMAT = "j M Y, g:i A"
+TIME_FORMAT = "g:i A"

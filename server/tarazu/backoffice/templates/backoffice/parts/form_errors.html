@@ -1,0 +1,1 @@
+{% for error in errors %}<p class="notice error" role="alert">{{ error }}</p>{% endfor %}
