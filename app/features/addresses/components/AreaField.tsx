@@ -28,6 +28,8 @@ export function AreaField({ address }: Props): ReactElement {
     address?.areaId === areaId
       ? { name: address.areaName, nameHi: address.areaNameHi }
       : listedArea;
+  const label = t('addresses.form.area');
+  const areaName = area ? getName(area) : t('addresses.form.chooseArea');
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -36,14 +38,16 @@ export function AreaField({ address }: Props): ReactElement {
 
   return (
     <View>
-      <Touchable onPress={openPicker} style={styles.row}>
+      <Touchable
+        aria-label={`${label}: ${areaName}`}
+        onPress={openPicker}
+        style={styles.row}
+      >
         <View style={styles.texts}>
           <Text variant="caption" color={error ? 'error' : 'secondaryText'}>
-            {t('addresses.form.area')}
+            {label}
           </Text>
-          <Text color={area ? 'text' : 'secondaryText'}>
-            {area ? getName(area) : t('addresses.form.chooseArea')}
-          </Text>
+          <Text color={area ? 'text' : 'secondaryText'}>{areaName}</Text>
         </View>
         <Icon name="chevron-right" />
       </Touchable>

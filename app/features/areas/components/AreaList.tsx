@@ -52,6 +52,7 @@ export function AreaList({
         <ListRow
           key={area.id}
           title={getName(area)}
+          aria-label={getName(area)}
           role={selectedAreaId ? 'radio' : 'button'}
           aria-checked={selectedAreaId ? area.id === selectedAreaId : undefined}
           disabled={savingAreaId !== undefined}

@@ -11,6 +11,8 @@ import { useErrorMessage } from '@app/i18n';
 import { useServices } from '@app/services';
 import { tileColors, useTheme } from '@app/theme';
 
+const FILE_NAME = 'tarazu-data.json';
+
 export function DataExportRow(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -31,9 +33,10 @@ export function DataExportRow(): ReactElement {
       return;
     }
     await system
-      .shareText({
+      .shareJsonFile({
         title: t('profile.dataExport.shareTitle'),
-        message: JSON.stringify(data, null, 2),
+        fileName: FILE_NAME,
+        json: JSON.stringify(data, null, 2),
       })
       .catch(() => showToast(t('profile.dataExport.shareFailed')));
   }

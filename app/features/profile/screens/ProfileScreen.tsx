@@ -34,6 +34,7 @@ export function ProfileScreen({
         <ListRow
           title={t('profile.area')}
           value={area && getName(area)}
+          aria-label={area && `${t('profile.area')}: ${getName(area)}`}
           leading={
             <IconTile icon="map-marker-outline" color={tileColors.green} />
           }
