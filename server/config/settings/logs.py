@@ -12,6 +12,9 @@ LOGGING: dict[str, Any] = {
         "django": {"handlers": [], "level": "INFO"},
         # The request log already has a line for every 4xx response.
         "django.request": {"level": "ERROR"},
+        # Replaces the plain-text handlers that the servers install.
+        "gunicorn.error": {"handlers": ["console"], "propagate": False},
+        "uvicorn.error": {"handlers": ["console"], "propagate": False},
         # Below ERROR, these libraries log URLs that hold credentials and message texts.
         "urllib3": {"level": "ERROR"},
         "botocore": {"level": "ERROR"},

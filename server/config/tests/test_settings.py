@@ -55,6 +55,14 @@ def test_refuses_to_start_without_a_required_variable(name):
     assert f"Set the {name} environment variable" in result.stderr
 
 
+def test_refuses_a_support_number_that_cannot_be_dialled():
+    environment = {**PRODUCTION_ENVIRONMENT, "SUPPORT_PHONE": ""}
+
+    result = run_python("-c", "import config.settings", environment=environment)
+
+    assert "SUPPORT_PHONE must be an E.164 number" in result.stderr
+
+
 @pytest.mark.parametrize(
     "url",
     [

@@ -38,7 +38,7 @@ def parse_token_key(message: str) -> str | None:
     return None
 
 
-class LiveUpdateConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
+class LiveUpdateConsumer(AsyncJsonWebsocketConsumer):
     """Forwards events to a seller. The client sends one message: `authenticate`."""
 
     token_key: str | None = None

@@ -3,7 +3,7 @@ from django.http import HttpRequest
 from unfold.admin import ModelAdmin
 
 
-class ReadOnlyModelAdmin(ModelAdmin):  # type: ignore[misc]
+class ReadOnlyModelAdmin(ModelAdmin):
     """Shows rows that only service functions may write."""
 
     def has_add_permission(self, request: HttpRequest) -> bool:

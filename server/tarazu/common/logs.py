@@ -7,6 +7,18 @@ from pythonjsonlogger.json import JsonFormatter
 
 current_request_id: ContextVar[str | None] = ContextVar("current_request_id", default=None)
 
+# Libraries attach more: Django the request with its full URL, and Celery an unredacted traceback.
+LOGGED_FIELDS = {
+    "timestamp",
+    "level",
+    "logger",
+    "message",
+    "exc_info",
+    "route",
+    "status",
+    "duration_ms",
+}
+
 # Our own messages hold neither of these, but an exception text from a library can.
 QUERY_STRING_PATTERN = re.compile(r"\?[\w.%-]+=[^\s\"'\\]*")
 PHONE_PATTERN = re.compile(r"(?<![\w-])(?:\+?91)?[6-9][0-9]{5}([0-9]{4})(?![\w-])")
@@ -31,8 +43,8 @@ class RedactingJsonFormatter(JsonFormatter):
         self, log_data: dict[str, Any], record: logging.LogRecord, message_dict: dict[str, Any]
     ) -> None:
         super().add_fields(log_data, record, message_dict)
-        # Django attaches the request object, whose text holds the full URL.
-        log_data.pop("request", None)
+        for name in log_data.keys() - LOGGED_FIELDS:
+            del log_data[name]
         log_data["request_id"] = current_request_id.get()
         for name in ("message", "exc_info"):
             if log_data.get(name):

@@ -30,7 +30,7 @@ class SmsMessageAdmin(ReadOnlyModelAdmin):
         "last_error",
     )
 
-    @display(description="Status", ordering="status", label=STATUS_COLORS)  # type: ignore[untyped-decorator]
+    @display(description="Status", ordering="status", label=STATUS_COLORS)
     def get_status(self, message: SmsMessage) -> tuple[str, str]:
         return message.status, message.get_status_display()
 

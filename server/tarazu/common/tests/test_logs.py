@@ -26,6 +26,12 @@ def test_request_log_has_no_query_string(anonymous_client, read_log_lines):
     assert "secret" not in str(read_log_lines())
 
 
+def test_fields_that_libraries_attach_are_dropped(read_log_lines):
+    logging.getLogger("celery").error("Task failed", extra={"data": {"traceback": "secret"}})
+
+    assert set(read_log_lines()[0]) == {"timestamp", "level", "logger", "message", "request_id"}
+
+
 def test_traceback_is_redacted(read_log_lines):
     error = ValueError("Key (phone)=(+919876543210) already exists.")
 
