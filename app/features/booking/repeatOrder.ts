@@ -1,7 +1,6 @@
 import { api, type Order } from '@app/api';
-import type { AppThunk } from '@app/redux';
-
 import { findWeeklySlot } from '@app/features/slots';
+import type { AppThunk } from '@app/redux';
 
 import { draftCleared, orderRepeated, slotProposed } from './slice';
 

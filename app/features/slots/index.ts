@@ -1,2 +1,2 @@
-export { SlotPickerSheet } from './components/SlotPickerSheet';
 export { findWeeklySlot } from './availability';
+export { SlotPickerSheet } from './components/SlotPickerSheet';

@@ -32,6 +32,7 @@ function Day({
   const { formatWithTemplate } = useDateFormats();
   const isToday = useToday() === date;
   const day = formatWithTemplate(date, t('slots.dayTemplate'));
+  const weekday = isToday ? t('time.today') : formatWithTemplate(date, 'ddd');
   const unselectedColor = hasFreeSlot ? 'text' : 'secondaryText';
   const color = isSelected ? 'onPrimary' : unselectedColor;
   return (
@@ -56,7 +57,7 @@ function Day({
         align="center"
         style={styles.weekday}
       >
-        {isToday ? t('time.today') : formatWithTemplate(date, 'ddd')}
+        {weekday}
       </Text>
       <Text variant="sectionTitle" color={color} align="center">
         {formatWithTemplate(date, 'D')}
