@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import date, timedelta
 from itertools import groupby
 from typing import Any
@@ -13,7 +14,7 @@ from django.utils.formats import date_format
 from unfold.admin import ModelAdmin
 
 from tarazu.slots import services
-from tarazu.slots.forms import MAX_SLOT_CAPACITY, DayCapacityForm, DayForm
+from tarazu.slots.forms import MAX_SLOT_CAPACITY, CapacityForm, DayForm, get_field_name
 from tarazu.slots.models import Slot, get_default_capacity
 from tarazu.slots.schedule import get_today
 
@@ -34,66 +35,68 @@ class SlotAdmin(ModelAdmin):
     def changelist_view(
         self, request: HttpRequest, extra_context: dict[str, Any] | None = None
     ) -> HttpResponse:
-        if request.method == "POST":
-            self.update_day(request)
-            return redirect(request.get_full_path())
-        if not self.has_view_permission(request):
+        is_saving = request.method == "POST"
+        can_change = self.has_change_permission(request)
+        if not self.has_view_permission(request) or (is_saving and not can_change):
             raise PermissionDenied
 
-        query = DayForm(request.GET)
+        # A posted form names its first day, since today may have changed since it was opened.
+        query = DayForm(request.POST if is_saving else request.GET)
         first_day: date = query.cleaned_data["day"] if query.is_valid() else get_today()
+        slots = services.list_slots(first_day, PAGE_DURATION.days)
+        form = CapacityForm(slots, request.POST if is_saving else None)
+        if form.is_valid():
+            save_capacities(request, form)
+            warn_of_excess_bookings(request, first_day)
+            return redirect(request.get_full_path())
+        if is_saving:
+            messages.error(
+                request, f"Nothing was saved. A capacity is a number from 0 to {MAX_SLOT_CAPACITY}."
+            )
+
         context = {
             **self.admin_site.each_context(request),
             "title": "Slot capacity",
             "opts": self.opts,
             "day_form": DayForm(initial={"day": first_day}),
-            "days": list_calendar_days(first_day),
+            "first_day": first_day,
+            "days": list_calendar_days(slots, form),
             "previous_day": first_day - PAGE_DURATION,
             "next_day": first_day + PAGE_DURATION,
             "today": get_today(),
             "default_capacity": get_default_capacity(),
-            "max_capacity": MAX_SLOT_CAPACITY,
-            "can_change": self.has_change_permission(request),
+            "can_change": can_change,
         }
         return TemplateResponse(request, "slots/capacity.html", context)
 
-    def update_day(self, request: HttpRequest) -> None:
-        if not self.has_change_permission(request):
-            raise PermissionDenied
-        action = request.POST.get("action")
-        form = DayForm(request.POST) if action else DayCapacityForm(request.POST)
-        if not form.is_valid():
-            messages.error(
-                request, f"Nothing was saved. A capacity is a number from 0 to {MAX_SLOT_CAPACITY}."
-            )
-            return
 
-        day: date = form.cleaned_data["day"]
-        day_name = date_format(day, "D, j M")
-        if isinstance(form, DayCapacityForm):
-            services.set_slot_capacities(form.get_capacities_by_start())
-            messages.success(request, f"Saved the capacity for {day_name}.")
-        elif action == "close":
-            services.close_day(day)
-            messages.success(request, f"{day_name} is closed to new bookings.")
-        elif action == "reopen":
-            services.reopen_day(day)
-            messages.success(request, f"{day_name} is open again.")
-        warn_of_excess_bookings(request, day)
+def save_capacities(request: HttpRequest, form: CapacityForm) -> None:
+    if capacities := form.get_changed_capacities():
+        services.set_slot_capacities(capacities)
+        count = len(capacities)
+        messages.success(request, f"Saved the capacity of {count} slot{pluralize(count)}.")
+    if day := form.cleaned_data["close"]:
+        services.close_day(day)
+        messages.success(request, f"{date_format(day, 'D, j M')} is closed to new bookings.")
+    if day := form.cleaned_data["reopen"]:
+        services.reopen_day(day)
+        messages.success(request, f"{date_format(day, 'D, j M')} is open again.")
 
 
-def list_calendar_days(first_day: date) -> list[dict[str, object]]:
+def list_calendar_days(
+    slots: Sequence[services.SlotAvailability], form: CapacityForm
+) -> list[dict[str, object]]:
     days: list[dict[str, object]] = []
-    slots = services.list_slots(first_day, PAGE_DURATION.days)
     for day, group in groupby(slots, key=lambda slot: slot.start.date()):
         day_slots = list(group)
         is_closed = not any(slot.capacity for slot in day_slots)
-        days.append({"date": day, "slots": day_slots, "is_closed": is_closed})
+        slot_fields = [(slot, form[get_field_name(slot.start)]) for slot in day_slots]
+        days.append({"date": day, "slot_fields": slot_fields, "is_closed": is_closed})
     return days
 
 
-def warn_of_excess_bookings(request: HttpRequest, day: date) -> None:
-    slots = services.list_slots(day, day_count=1)
+def warn_of_excess_bookings(request: HttpRequest, first_day: date) -> None:
+    slots = services.list_slots(first_day, PAGE_DURATION.days)
     excess_count = sum(max(slot.booked - slot.capacity, 0) for slot in slots)
     if excess_count:
         messages.warning(

@@ -17,6 +17,12 @@
   --accent: var(--color-primary-400);
 }
 
+.capacity-days {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: inherit;
+}
+
 .capacity-toolbar,
 .capacity-day {
   display: flex;

@@ -30,40 +30,41 @@
       </form>
     </div>
 
-    {% for day in days %}
-      <form method="post" class="capacity-day" aria-label="{{ day.date|date:'l, j F' }}">
-        {% csrf_token %}
-        <input type="hidden" name="day" value="{{ day.date.isoformat }}">
-        <h2>
-          {{ day.date|date:"D, j M" }}
-          {% if day.date == today %}{% include "unfold/helpers/label.html" with text="Today" variant="primary" %}{% endif %}
-          {% if day.is_closed %}{% include "unfold/helpers/label.html" with text="Closed" variant="danger" %}{% endif %}
-        </h2>
+    <form method="post" class="capacity-days">
+      {% csrf_token %}
+      <input type="hidden" name="day" value="{{ first_day.isoformat }}">
+      {% for day in days %}
+        <fieldset class="capacity-day" aria-label="{{ day.date|date:'l, j F' }}" {% if not can_change %}disabled{% endif %}>
+          <h2>
+            {{ day.date|date:"D, j M" }}
+            {% if day.date == today %}{% include "unfold/helpers/label.html" with text="Today" variant="primary" %}{% endif %}
+            {% if day.is_closed %}{% include "unfold/helpers/label.html" with text="Closed" variant="danger" %}{% endif %}
+          </h2>
 
-        <div class="capacity-slots">
-          {% for slot in day.slots %}
-            <label>
-              <span>{{ slot.start|time:"g" }}–{{ slot.end|time:"g A"|lower }}</span>
-              <input type="number" inputmode="numeric" name="capacity_{{ slot.start.hour }}" value="{{ slot.capacity }}"
-                     min="0" max="{{ max_capacity }}" required {% if not can_change %}disabled{% endif %}>
-              <small{% if slot.booked %} class="has-bookings"{% endif %}>
-                {{ slot.booked }} booked{% if slot.booked and slot.booked >= slot.capacity %}, full{% endif %}
-              </small>
-            </label>
-          {% endfor %}
-        </div>
-
-        {% if can_change %}
-          <div class="capacity-actions">
-            {% component "unfold/components/button.html" with submit=1 %}Save{% endcomponent %}
-            {% if day.is_closed %}
-              {% component "unfold/components/button.html" with submit=1 name="action" value="reopen" variant="default" extra_attrs="formnovalidate" %}Reopen day{% endcomponent %}
-            {% else %}
-              {% component "unfold/components/button.html" with submit=1 name="action" value="close" variant="default" extra_attrs="formnovalidate" %}Close day{% endcomponent %}
-            {% endif %}
+          <div class="capacity-slots">
+            {% for slot, field in day.slot_fields %}
+              <label>
+                <span>{{ slot.start|time:"g" }}–{{ slot.end|time:"g A"|lower }}</span>
+                {{ field }}
+                <small{% if slot.booked %} class="has-bookings"{% endif %}>
+                  {{ slot.booked }} booked{% if slot.booked and slot.booked >= slot.capacity %}, full{% endif %}
+                </small>
+              </label>
+            {% endfor %}
           </div>
-        {% endif %}
-      </form>
-    {% endfor %}
+
+          {% if can_change %}
+            <div class="capacity-actions">
+              {% component "unfold/components/button.html" with submit=1 %}Save{% endcomponent %}
+              {% if day.is_closed %}
+                {% component "unfold/components/button.html" with submit=1 name="reopen" value=day.date.isoformat variant="default" %}Reopen day{% endcomponent %}
+              {% else %}
+                {% component "unfold/components/button.html" with submit=1 name="close" value=day.date.isoformat variant="default" %}Close day{% endcomponent %}
+              {% endif %}
+            </div>
+          {% endif %}
+        </fieldset>
+      {% endfor %}
+    </form>
   </div>
 {% endblock %}
