@@ -76,7 +76,7 @@ class OrderDetailView(OrderPageView):
 
 
 class OrderActionView(OrderPageView):
-    """A form that calls one service, and that is refused if the order changed after it was shown."""
+    """A form that calls one service. It is refused if the order changed after it was shown."""
 
     permission_required = "orders.change_order"
     allowed_statuses: tuple[OrderStatus, ...] = OPEN_STATUSES

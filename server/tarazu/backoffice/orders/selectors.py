@@ -60,7 +60,7 @@ def filter_by_search(orders: QuerySet[Order], search_text: str) -> QuerySet[Orde
 
 
 def load_rows(orders: QuerySet[Order]) -> QuerySet[Order]:
-    """Add what a row of a list shows. Joins would be made before the LIMIT, so all is prefetched."""
+    """Add what a row of a list shows, without joins, which could run before the LIMIT."""
     items = Prefetch("items", OrderItem.objects.select_related("category"))
     is_overdue = ExpressionWrapper(build_overdue_condition(), output_field=BooleanField())
     return orders.annotate(is_overdue=is_overdue).prefetch_related(
