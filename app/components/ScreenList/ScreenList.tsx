@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from '@app/theme';

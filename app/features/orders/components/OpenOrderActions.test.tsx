@@ -83,13 +83,11 @@ describe('the deadline', () => {
 describe('Cancel', () => {
   async function openDialog(scenario) {
     const app = await renderOrder(confirmedOrder, scenario);
-    app.server
-      .onPost(CANCEL_URL)
-      .reply(200, {
-        ...confirmedOrder,
-        status: 'cancelled',
-        cancelledBy: 'seller',
-      });
+    app.server.onPost(CANCEL_URL).reply(200, {
+      ...confirmedOrder,
+      status: 'cancelled',
+      cancelledBy: 'seller',
+    });
     await pressButton(app, 'Cancel');
     return app;
   }
@@ -228,13 +226,11 @@ describe('Reschedule', () => {
 
   test('closes the sheet and shows the new slot', async () => {
     const app = await openSheet();
-    app.server
-      .onPost(RESCHEDULE_URL)
-      .reply(200, {
-        ...confirmedOrder,
-        status: 'pending',
-        ...createSlotFields(NEW_SLOT_START),
-      });
+    app.server.onPost(RESCHEDULE_URL).reply(200, {
+      ...confirmedOrder,
+      status: 'pending',
+      ...createSlotFields(NEW_SLOT_START),
+    });
 
     await chooseNewSlot(app);
 

@@ -68,7 +68,6 @@ function RowAmount({ order }: { order: OrderRow }): ReactElement | null {
 const styles = StyleSheet.create({
   row: {
     paddingVertical: spacing.md,
-    paddingLeft: spacing.md,
     paddingRight: spacing.sm,
   },
   amount: { maxWidth: '40%', marginRight: -spacing.sm },

@@ -77,13 +77,11 @@ test('offline, the report is blocked and the note is kept', async () => {
 
 test("past the server's report limit, the seller is offered a call", async () => {
   const app = await renderReport();
-  app.server
-    .onPost(REPORT_URL)
-    .reply(
-      ...refuse(422, 'validation_failed', {
-        fields: { type: ['limit_reached'] },
-      }),
-    );
+  app.server.onPost(REPORT_URL).reply(
+    ...refuse(422, 'validation_failed', {
+      fields: { type: ['limit_reached'] },
+    }),
+  );
 
   await fillReport(app);
   await pressButton(app, 'Send report');
