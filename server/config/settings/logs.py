@@ -1,6 +1,10 @@
+import logging
 from typing import Any
 
 from config.settings.environment import env
+
+# Otherwise a library's warning, such as Pillow's about a huge image, is printed as plain text.
+logging.captureWarnings(True)
 
 LOGGING: dict[str, Any] = {
     "version": 1,

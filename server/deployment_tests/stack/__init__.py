@@ -1,0 +1,1 @@
+"""The deployment that deploy/ describes, on loopback ports. Nothing here depends on pytest."""
