@@ -27,6 +27,7 @@ async function measureBooking(scenario) {
     }),
   );
   await measureRenders(<TestApp runtime={runtime} />, {
+    runs: 5,
     scenario: async () => scenario(runtime.store.dispatch),
   });
 }

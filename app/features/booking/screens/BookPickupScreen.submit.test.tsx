@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { refuse } from '@app/testing/createMockServer';
 import { createOrderPhoto, pendingOrder } from '@app/testing/fixtures';
-import { advanceTime } from '@app/testing/renderApp';
+import { advanceTime, restartApp } from '@app/testing/renderApp';
 
 import { EMPTY_DRAFT } from '../draft';
 import {
@@ -74,6 +74,15 @@ describe('a complete booking', () => {
 
     expect(getDraft(app)).toMatchObject(EMPTY_DRAFT);
     expect(deleteAllPhotos).toHaveBeenCalled();
+  });
+
+  test('does not come back after a restart', async () => {
+    const app = await renderBooking({ draft: completeDraft });
+    await pressButton(app, 'Submit');
+
+    const restartedApp = await restartApp(app);
+
+    expect(getDraft(restartedApp)).toMatchObject(EMPTY_DRAFT);
   });
 
   test('is sent once when Submit is tapped twice within a frame', async () => {
