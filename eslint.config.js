@@ -99,6 +99,7 @@ module.exports = [
         'error',
         {
           mode: 'jsx-only',
+          'object-properties': { exclude: ['variant', 'icon'] },
           'jsx-attributes': {
             include: [
               '(aria-|accessibility|.*)[lL]abel',
