@@ -17,13 +17,18 @@ export function splitWords(text: string | null): string[] {
     .filter(Boolean);
 }
 
-/** Compares without separators, so that `newspaper` and `news paper` are equal. */
+/** A match may span words if it starts with one, so that `ceilingfan` finds `ceiling fan`. */
+function containsWord(text: string | null, queryWord: string): boolean {
+  return splitWords(text).some(
+    (word, index, words) =>
+      word.includes(queryWord) ||
+      words.slice(index).join('').startsWith(queryWord),
+  );
+}
+
 export function containsAll(
   texts: (string | null)[],
   queryWords: string[],
 ): boolean {
-  const joinedTexts = texts.map(text => splitWords(text).join(''));
-  return queryWords.every(word =>
-    joinedTexts.some(text => text.includes(word)),
-  );
+  return queryWords.every(word => texts.some(text => containsWord(text, word)));
 }
