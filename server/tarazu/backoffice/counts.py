@@ -9,7 +9,7 @@ MAX_DISPLAYED_COUNT = 999
 
 def count_rows(queryset: QuerySet[Any], limit: int = MAX_DISPLAYED_COUNT) -> int:
     """Return the row count, or `limit + 1` if it is above `limit`."""
-    return queryset.values("pk")[: limit + 1].count()
+    return queryset.order_by()[: limit + 1].count()
 
 
 def format_count(row_count: int) -> str:

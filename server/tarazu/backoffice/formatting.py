@@ -11,11 +11,6 @@ from tarazu.slots.schedule import SLOT_DURATION, get_today
 DAY_NAMES_BY_OFFSET = {-1: "Yesterday", 0: "Today", 1: "Tomorrow"}
 
 
-def format_phone(phone: str | None) -> str:
-    """Format an E.164 number as 98765 43210."""
-    return f"{phone[3:8]} {phone[8:]}" if phone else ""
-
-
 def format_day(value: date) -> str:
     day = timezone.localdate(value) if isinstance(value, datetime) else value
     today = get_today()

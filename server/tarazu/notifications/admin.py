@@ -1,7 +1,8 @@
 from django.contrib import admin
 from unfold.decorators import display
+from unfold.paginator import InfinitePaginator
 
-from tarazu.common.admin import ReadOnlyModelAdmin
+from tarazu.common.admin import PhoneRecordAdmin
 from tarazu.notifications.models import SmsMessage, SmsStatus
 from tarazu.notifications.texts import render_stored_text
 
@@ -13,17 +14,23 @@ STATUS_COLORS = {
 
 
 @admin.register(SmsMessage)
-class SmsMessageAdmin(ReadOnlyModelAdmin):
-    list_display = ("created_at", "phone", "template", "get_status", "attempt_count", "last_error")
+class SmsMessageAdmin(PhoneRecordAdmin):
+    list_display = (
+        "get_phone",
+        "created_at",
+        "template",
+        "get_status",
+        "attempt_count",
+        "last_error",
+    )
     list_filter = ("status", "template")
-    search_fields = ("phone",)
-    search_help_text = "Phone number"
     ordering = ("-created_at",)
+    paginator = InfinitePaginator
     show_full_result_count = False
     fields = (
-        "phone",
+        "get_phone",
         "get_text",
-        "get_status",
+        "status",
         "created_at",
         "sent_at",
         "attempt_count",

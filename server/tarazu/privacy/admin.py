@@ -12,7 +12,7 @@ from django.urls import URLPattern, path, reverse
 from django.utils import dateformat, timezone
 from kombu.exceptions import OperationalError as BrokerError
 
-from tarazu.common.admin import ReadOnlyModelAdmin
+from tarazu.common.admin import PhoneRecordAdmin
 from tarazu.orders.models import OPEN_STATUSES
 from tarazu.privacy.models import DeletionRequest
 from tarazu.privacy.tasks import erase_user
@@ -23,12 +23,10 @@ def format_date(moment: datetime | None) -> str:
 
 
 @admin.register(DeletionRequest)
-class DeletionRequestAdmin(ReadOnlyModelAdmin):
-    list_display = ("phone", "get_request_date", "get_due_date", "get_open_order_count")
+class DeletionRequestAdmin(PhoneRecordAdmin):
+    list_display = ("get_phone", "get_request_date", "get_due_date", "get_open_order_count")
     list_display_links = None
     fields = ("phone", "deletion_requested_at")
-    search_fields = ("phone",)
-    search_help_text = "Phone number"
     ordering = ("deletion_requested_at",)
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[DeletionRequest]:
@@ -76,7 +74,12 @@ class DeletionRequestAdmin(ReadOnlyModelAdmin):
         elif request.method == "POST":
             start_erasure(request, user_id)
         else:
-            context = {"title": "Fulfil deletion request", "opts": self.opts, "seller": seller}
+            context = {
+                "title": "Fulfil deletion request",
+                "opts": self.opts,
+                "seller": seller,
+                "phone": self.get_phone(seller),
+            }
             site_context = self.admin_site.each_context(request)
             return render(request, "admin/privacy/fulfil.html", site_context | context)
         return redirect("admin:privacy_deletionrequest_changelist")

@@ -1,11 +1,10 @@
 from django import forms
 from django.contrib import admin
-from unfold.decorators import display
 from unfold.widgets import UnfoldAdminTextInputWidget
 
 from tarazu.areas.admin import RetirableModelAdmin
 from tarazu.backoffice.fields import PhoneField
-from tarazu.backoffice.formatting import format_phone
+from tarazu.common.phones import format_phone
 from tarazu.orders.models import Collector
 
 
@@ -24,6 +23,6 @@ class CollectorAdmin(RetirableModelAdmin):
     search_fields = ("name",)
     search_help_text = "Name"
 
-    @display(description="Phone")
+    @admin.display(description="Phone")
     def get_phone(self, collector: Collector) -> str:
         return format_phone(collector.phone)

@@ -5,9 +5,9 @@ from django.urls import URLPattern, path
 from django.utils.text import Truncator
 from unfold.decorators import display
 
-from tarazu.backoffice.formatting import format_phone
 from tarazu.backoffice.orders.problem_reports import ProblemReportView
 from tarazu.common.admin import ReadOnlyModelAdmin
+from tarazu.common.phones import format_phone
 from tarazu.orders.models import ProblemReport
 
 
@@ -48,10 +48,11 @@ class ProblemReportAdmin(ReadOnlyModelAdmin):
     def get_status(self, report: ProblemReport) -> str:
         return "Resolved" if report.resolved_at else "Open"
 
-    @display(description="Note")
+    @admin.display(description="Note")
     def get_notes(self, report: ProblemReport) -> str:
         return Truncator(report.notes).chars(60)
 
-    @display(description="Seller")
+    @admin.display(description="Seller")
     def get_phone(self, report: ProblemReport) -> str:
-        return format_phone(report.order.user.phone) if report.order.user else ""
+        seller = report.order.user
+        return format_phone(seller.phone) if seller and seller.phone else ""

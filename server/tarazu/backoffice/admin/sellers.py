@@ -4,27 +4,23 @@ from typing import Any
 from django.contrib import admin
 from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
 from django.http import HttpRequest
+from django.template.defaultfilters import pluralize
 from django.urls import reverse
 from django.utils.html import format_html
-from unfold.decorators import display
 from unfold.paginator import InfinitePaginator
 
-from tarazu.backoffice.formatting import format_phone
 from tarazu.backoffice.models import Seller
-from tarazu.common.admin import ReadOnlyModelAdmin
-from tarazu.common.phones import normalize_phone
+from tarazu.common.admin import PhoneRecordAdmin
 from tarazu.orders.models import Order
 
 
 @admin.register(Seller)
-class SellerAdmin(ReadOnlyModelAdmin):
+class SellerAdmin(PhoneRecordAdmin):
     list_display = ("get_phone", "area", "language", "get_join_date", "render_orders_link")
     list_display_links = None
     list_per_page = 50
     list_select_related = ("area",)
     fields = ("phone", "area", "language")
-    search_fields = ("phone",)
-    search_help_text = "Full phone number"
     # The unique index on the phone gives this sequence, and nothing counts the table.
     ordering = ("phone",)
     sortable_by = ()
@@ -38,24 +34,14 @@ class SellerAdmin(ReadOnlyModelAdmin):
         )
         return Seller.objects.filter(phone__isnull=False).annotate(order_count=order_count)
 
-    def get_search_results(
-        self, request: HttpRequest, queryset: QuerySet[Seller], search_term: str
-    ) -> tuple[QuerySet[Seller], bool]:
-        if search_term.strip():
-            queryset = queryset.filter(phone=normalize_phone(search_term) or "")
-        return queryset, False
-
-    @display(description="Phone")
-    def get_phone(self, seller: Seller) -> str:
-        return format_phone(seller.phone)
-
-    @display(description="Joined on")
+    @admin.display(description="Joined on")
     def get_join_date(self, seller: Seller) -> datetime:
         return seller.created_at
 
-    @display(description="Orders")
+    @admin.display(description="Orders")
     def render_orders_link(self, seller: Any) -> str:
         if not seller.order_count:
             return "None yet"
-        url = reverse("admin:orders_order_changelist", query={"q": format_phone(seller.phone)})
-        return format_html('<a class="link" href="{}">View {}</a>', url, seller.order_count)
+        text = f"{seller.order_count} order{pluralize(seller.order_count)}"
+        url = reverse("admin:orders_order_changelist", query={"q": seller.phone})
+        return format_html('<a class="link" href="{}">{}</a>', url, text)

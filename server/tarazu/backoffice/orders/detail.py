@@ -41,6 +41,10 @@ class OrderPageView(SitePageView):
         estimate_inr = compute_estimate(self.order.items.all(), get_median_kg_rates())
         return estimate_inr.quantize(Decimal(1), ROUND_HALF_UP) if estimate_inr else None
 
+    @property
+    def has_unweighed_items(self) -> bool:
+        return any(item.est_weight_kg is None for item in self.order.items.all())
+
     @cached_property
     def next_pending_order(self) -> Order | None:
         return find_next_pending_order(self.order)

@@ -15,9 +15,9 @@ from django.utils import timezone
 from tarazu.areas.models import Area
 from tarazu.backoffice.counts import count_rows
 from tarazu.backoffice.fields import DayField
-from tarazu.backoffice.formatting import format_phone
 from tarazu.backoffice.orders.selectors import QueueTab, filter_by_days, list_orders
 from tarazu.backoffice.views import SitePageView
+from tarazu.common.phones import format_phone
 from tarazu.common.spreadsheets import escape_cell
 from tarazu.orders.models import Order, OrderItem
 from tarazu.slots.schedule import get_today
@@ -101,7 +101,8 @@ def generate_csv(orders: QuerySet[Order]) -> Iterator[str]:
     writer = csv.writer(buffer, quoting=csv.QUOTE_ALL)
     writer.writerow(FIELDS_BY_HEADING)
     for row in rows.iterator():
-        row["user__phone"] = format_phone(row["user__phone"])
+        # A spreadsheet would read a leading + as the start of a formula.
+        row["user__phone"] = format_phone(row["user__phone"] or "").removeprefix("+91 ")
         row["category_names"] = ", ".join(row["category_names"])
         writer.writerow(format_cell(row[field]) for field in FIELDS_BY_HEADING.values())
         if buffer.tell() >= CHUNK_SIZE_CHARACTERS:

@@ -71,7 +71,9 @@ class ReceiptForm(forms.Form):
 
     def clean(self) -> None:
         if not self.lines.is_valid():
-            raise forms.ValidationError(self.lines.non_form_errors() or "Check the marked lines.")
+            raise forms.ValidationError(
+                list(self.lines.non_form_errors()) or "Check the marked lines."
+            )
         if "total_inr" not in self.cleaned_data:
             return
         has_plain_total = self.cleaned_data["total_inr"] is not None

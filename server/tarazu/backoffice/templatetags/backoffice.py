@@ -1,8 +1,10 @@
 from django import template
 from django.template import RequestContext
+from django.template.defaultfilters import stringfilter
 
 from tarazu.backoffice import counts, formatting
 from tarazu.common.money import format_inr
+from tarazu.common.phones import format_phone
 from tarazu.orders.models import OrderPhoto, PhotoVariant
 from tarazu.orders.photo_urls import PhotoUrlBuilder
 
@@ -12,7 +14,7 @@ register.filter("count", counts.format_count)
 register.filter("day", formatting.format_day)
 register.filter("inr", format_inr)
 register.filter("items", formatting.format_items)
-register.filter("phone", formatting.format_phone)
+register.filter("phone", stringfilter(format_phone))
 register.filter("quantity", formatting.format_quantity)
 register.filter("slot", formatting.format_slot)
 register.filter("slot_hours", formatting.format_slot_hours)

@@ -59,7 +59,7 @@ def test_seller_list_has_no_staff(operator_client, seller):
 def test_seller_row_counts_their_orders(operator_client, seller):
     OrderFactory.create_batch(2, user=seller)
 
-    assert "View 2</a>" in operator_client.get(SELLERS_URL).text
+    assert "2 orders</a>" in operator_client.get(SELLERS_URL).text
 
 
 def test_seller_is_found_by_a_number_as_people_type_it(operator_client, seller):
@@ -83,3 +83,19 @@ def test_collectors_invalid_phone_is_refused(operator_client):
     response = operator_client.post(f"{COLLECTORS_URL}add/", {"name": "Ravi", "phone": "12345"})
 
     assert "Enter a 10-digit mobile number" in response.text
+
+
+def test_superuser_sets_a_new_password(superuser_client, operator):
+    password = "correct horse battery"
+    fields = {"password1": password, "password2": password}
+
+    superuser_client.post(f"{STAFF_URL}{operator.id}/password/", fields)
+
+    operator.refresh_from_db()
+    assert operator.check_password(password)
+
+
+def test_staff_account_needs_a_password(superuser_client):
+    response = superuser_client.post(f"{STAFF_URL}add/", {"username": "meena"})
+
+    assert "password1" in response.context["adminform"].form.errors

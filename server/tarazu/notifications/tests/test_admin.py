@@ -24,3 +24,13 @@ def test_pin_message_shows_its_text_without_the_pin(admin_client):
     response = admin_client.get(reverse("admin:notifications_smsmessage_change", args=[message.id]))
 
     assert "•••••• is your Tarazu PIN" in response.text
+
+
+def test_message_is_found_by_a_number_as_people_type_it(admin_client):
+    message = SmsMessageFactory(phone="+919876543210")
+    SmsMessageFactory(phone="+919876543211")
+    url = reverse("admin:notifications_smsmessage_changelist")
+
+    response = admin_client.get(url, {"q": "098765-43210"})
+
+    assert list(response.context["cl"].result_list) == [message]

@@ -176,6 +176,10 @@ class Migration(migrations.Migration):
             model_name='order',
             index=models.Index(fields=['area', 'slot_start'], name='order_by_area'),
         ),
+        migrations.AddIndex(
+            model_name='order',
+            index=models.Index(condition=models.Q(('needs_address_review', True)), fields=['slot_start'], name='order_needs_address_review'),
+        ),
         migrations.AddConstraint(
             model_name='order',
             constraint=models.CheckConstraint(condition=models.Q(models.Q(('final_inr', None), ('quoted_inr', None), ('status', 'pending')), models.Q(('final_inr', None), ('quoted_inr__isnull', False), ('status', 'confirmed')), models.Q(('final_inr__isnull', False), ('quoted_inr__isnull', False), ('status', 'completed')), models.Q(('final_inr', None), ('status', 'cancelled')), _connector='OR'), name='order_amounts_match_status'),

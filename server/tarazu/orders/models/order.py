@@ -107,6 +107,11 @@ class Order(UuidModel):
                 name="order_open_by_slot",
             ),
             models.Index(fields=("area", "slot_start"), name="order_by_area"),
+            models.Index(
+                fields=("slot_start",),
+                condition=Q(needs_address_review=True),
+                name="order_needs_address_review",
+            ),
         )
         constraints = (
             models.CheckConstraint(

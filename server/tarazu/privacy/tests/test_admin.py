@@ -8,6 +8,7 @@ from kombu.exceptions import OperationalError
 
 from tarazu.accounts.models import User
 from tarazu.accounts.tests.factories import SellerFactory, StaffFactory
+from tarazu.common.phones import format_phone
 from tarazu.common.tests.helpers import count_queries
 from tarazu.privacy.tasks import erase_user
 
@@ -30,8 +31,8 @@ def is_erased(seller):
 def test_queue_lists_only_pending_requests(admin_client, leaving_seller, seller):
     page = admin_client.get(QUEUE_URL).text
 
-    assert leaving_seller.phone in page
-    assert seller.phone not in page
+    assert format_phone(leaving_seller.phone) in page
+    assert format_phone(seller.phone) not in page
 
 
 def test_queue_query_count_is_constant(admin_client, leaving_seller):

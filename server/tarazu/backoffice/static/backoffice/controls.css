@@ -84,6 +84,11 @@
   color: var(--text);
   font-size: 16px;
 }
+.field > select {
+  padding-right: 36px;
+  background: var(--surface) url('chevron.svg') no-repeat right 12px center;
+  appearance: none;
+}
 .field > [aria-invalid='true'] {
   border-color: var(--error);
 }

@@ -67,15 +67,15 @@
 
 .tabs {
   display: flex;
+  flex-wrap: wrap;
   padding: 0 4px;
-  overflow-x: auto;
 }
 .tabs a {
   display: flex;
   align-items: center;
   gap: 6px;
-  min-height: 50px;
-  padding: 0 12px;
+  min-height: 46px;
+  padding: 0 10px;
   font-weight: 500;
   white-space: nowrap;
 }
@@ -172,10 +172,9 @@
 @container list (width >= 760px) {
   .order-row {
     grid-template-areas: 'thumbnail summary slot people badges amount';
-    grid-template-columns: 56px minmax(0, 3fr) minmax(0, 2.4fr) minmax(
-        0,
-        2fr
-      ) 130px 90px;
+    grid-template-columns:
+      56px minmax(0, 3fr) minmax(0, 2.4fr) minmax(0, 2fr)
+      130px 90px;
     align-items: center;
     gap: 16px;
   }
@@ -184,5 +183,25 @@
   }
   .order-row .badges {
     align-items: start;
+  }
+}
+
+@container list (width < 720px) {
+  .tabs {
+    gap: 6px;
+    padding: 12px;
+  }
+  .tabs a {
+    flex: auto;
+    justify-content: center;
+    min-height: 44px;
+    border: 1px solid var(--border);
+    border-radius: 10px;
+    font-size: 13px;
+  }
+  .tabs a[aria-current] {
+    border-color: var(--success);
+    background: var(--success-surface);
+    box-shadow: none;
   }
 }

@@ -1,5 +1,6 @@
 /* Colours and controls for every page. Unfold ships only the Tailwind classes that it uses itself. */
 @import 'controls.css';
+@import 'unfold-overrides.css';
 
 :root {
   --surface: #fff;
@@ -34,12 +35,6 @@
   --info-surface: #172a45;
   --error: #ffb4ab;
   --error-surface: #40201d;
-}
-
-#nav-sidebar img {
-  padding: 5px;
-  border-radius: 10px;
-  background: var(--color-primary-600);
 }
 
 .page {

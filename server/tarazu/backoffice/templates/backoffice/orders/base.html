@@ -13,7 +13,10 @@
         {% csrf_token %}
         <input type="hidden" name="version" value="{{ order.version }}">
         <span>The seller changed the address to “{{ order.address_line1 }}”. Tell the collector.</span>
-        {% if perms.orders.change_order %}<button class="button" type="submit">Mark as seen</button>{% endif %}
+        {# On an action's page, the button would discard what the operator typed. #}
+        {% if perms.orders.change_order and request.resolver_match.url_name == "orders_order_change" %}
+          <button class="button" type="submit">Mark as seen</button>
+        {% endif %}
       </form>
     {% endif %}
 

@@ -1,7 +1,7 @@
 {% extends "backoffice/orders/action.html" %}
 {% load backoffice %}
 
-{% block layout_class %}{% endblock %}
+{% block layout_class %}{% if form.errors %}panel-first{% endif %}{% endblock %}
 {% block heading %}Confirm this order{% endblock %}
 {% block action_url %}{% url "admin:orders_order_confirm" order.id %}{% endblock %}
 
@@ -9,6 +9,7 @@
   <p>
     {% if view.estimate_inr %}
       The seller's weights come to about <b>{{ view.estimate_inr|inr }}</b> at today's rates.
+      {% if view.has_unweighed_items %}Add the items that have no weight.{% endif %}
     {% else %}
       The seller gave no weight, so quote from the photos.
     {% endif %}

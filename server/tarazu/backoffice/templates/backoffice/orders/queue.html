@@ -1,6 +1,10 @@
 {% extends "backoffice/base.html" %}
 {% load backoffice %}
 
+{% block nav-global-side %}
+  <a class="button" href="{% url 'admin:orders_order_export' %}">{% include "backoffice/parts/icon.html" with name="download" %} Export CSV</a>
+{% endblock %}
+
 {% block content %}
   <div class="page">
     <div class="toolbar">
@@ -11,7 +15,6 @@
         {% include "backoffice/parts/field.html" with field=form.day %}
         {% include "backoffice/parts/field.html" with field=form.area %}
       </form>
-      <a class="button" href="{% url 'admin:orders_order_export' %}">{% include "backoffice/parts/icon.html" with name="download" %} Export CSV</a>
     </div>
 
     <section class="card list">

@@ -7,9 +7,9 @@
     <dt>Seller</dt>
     <dd>
       {% if order.user %}
-        <a class="link" href="tel:{{ order.user.phone }}">{{ order.user.phone|phone }}</a>
-        · {{ order.user.get_language_display }} ·
-        <a class="link" href="{% url 'admin:orders_order_changelist' %}?q={{ order.user.phone|phone|urlencode }}">All orders</a>
+        <a class="link" href="tel:{{ order.user.phone }}">{{ order.user.phone|phone }}</a><br>
+        {{ order.user.get_language_display }} ·
+        <a class="link" href="{% url 'admin:orders_order_changelist' %}?q={{ order.user.phone|urlencode }}">All orders</a>
       {% else %}
         Erased on request
       {% endif %}
@@ -25,7 +25,7 @@
     </dd>
     {% if order.collector %}
       <dt>Collector</dt>
-      <dd>{{ order.collector }} · <a class="link" href="tel:{{ order.collector.phone }}">{{ order.collector.phone|phone }}</a></dd>
+      <dd>{{ order.collector }}<br><a class="link" href="tel:{{ order.collector.phone }}">{{ order.collector.phone|phone }}</a></dd>
     {% endif %}
   </dl>
 </section>

@@ -6,7 +6,7 @@
 {% component "unfold/components/card.html" with class="max-w-2xl" %}
 <form method="post" class="flex flex-col gap-4">
   {% csrf_token %}
-  <h2 class="font-semibold text-lg text-important">Erase the data of {{ seller.phone }}?</h2>
+  <h2 class="font-semibold text-lg text-important">Erase the data of {{ phone }}?</h2>
   <p>
     Requested on {{ seller.deletion_requested_at|date:"j M Y" }}, and due by
     {{ seller.deletion_due_at|date:"j M Y" }}.
