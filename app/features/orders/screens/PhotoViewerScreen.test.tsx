@@ -26,7 +26,7 @@ async function fireGesture(testId, finalEvent) {
   await act(async () =>
     fireGestureHandler(getByGestureTestId(testId), [
       { state: State.BEGAN },
-      { state: State.ACTIVE },
+      { state: State.ACTIVE, scale: 1, translationX: 0 },
       { state: State.ACTIVE, ...finalEvent },
       { state: State.END, ...finalEvent },
     ]),
@@ -82,6 +82,20 @@ test('a swipe on a zoomed photo does not change the photo', async () => {
 
   expect(screen.getByRole('img')).toHaveAccessibleName('Photo 1 of 2');
 });
+
+test.each([
+  [10, 4],
+  [0.2, 1],
+])(
+  'a pinch by %d is limited to a scale of %d',
+  async (scale, expectedScale) => {
+    await renderViewer();
+
+    await fireGesture('photo-pinch', { scale, focalX: 200, focalY: 400 });
+
+    expectScale(expectedScale);
+  },
+);
 
 test('the zoom button zooms in', async () => {
   const { user } = await renderViewer();

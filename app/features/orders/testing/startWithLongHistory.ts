@@ -11,7 +11,11 @@ export async function startWithLongHistory(
   orderCount: number,
 ): Promise<TestRuntime> {
   const runtime = await startStore(
-    createListScenario([], { isCached: true, configureServer: stopReplying }),
+    createListScenario([], {
+      routes: [{ name: 'Orders' }],
+      isCached: true,
+      configureServer: stopReplying,
+    }),
   );
   const data = {
     ...runtime.data,
