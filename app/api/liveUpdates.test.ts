@@ -16,7 +16,7 @@ function subscribe() {
 
 function measureReconnectDelay(sockets) {
   const closedAt = Date.now();
-  sockets.at(-1).onclose();
+  sockets.at(-1).onclose({ code: 1006 });
   jest.advanceTimersToNextTimer();
   return Date.now() - closedAt;
 }
@@ -71,7 +71,7 @@ test('resets the reconnect delay once authenticated', () => {
 
 test('does not reconnect after unsubscribing', () => {
   const { sockets, unsubscribe } = subscribe();
-  sockets[0].onclose();
+  sockets[0].onclose({ code: 1006 });
 
   unsubscribe();
   jest.advanceTimersByTime(60_000);

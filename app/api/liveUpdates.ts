@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 const INITIAL_DELAY_MS = 1_000;
 const MAX_DELAY_MS = 30_000;
+const CLOSE_NOT_AUTHENTICATED = 4401;
 
 const eventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('authenticated') }),
@@ -20,6 +21,7 @@ interface Options {
   createSocket: () => LiveSocket;
   token: string;
   onEvent: (event: LiveEvent) => void;
+  onTokenRefused: () => void;
 }
 
 export function getSocketUrl(apiUrl: string): string {
@@ -46,6 +48,7 @@ export function subscribeToLiveUpdates({
   createSocket,
   token,
   onEvent,
+  onTokenRefused,
 }: Options): () => void {
   let socket: LiveSocket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
@@ -63,7 +66,10 @@ export function subscribeToLiveUpdates({
         onEvent(event);
       }
     };
-    socket.onclose = () => {
+    socket.onclose = ({ code }) => {
+      if (code === CLOSE_NOT_AUTHENTICATED) {
+        onTokenRefused();
+      }
       reconnectTimer = setTimeout(connect, getReconnectDelayMs(failureCount));
       failureCount += 1;
     };

@@ -8,14 +8,26 @@ type RefreshThunk = AppThunk<Promise<void>>;
 const REFETCH = { forceRefetch: true, subscribe: false };
 const { endpoints } = api;
 
-/** Runs `thunks` after the running queries, whose responses may predate the change to be fetched. */
+/**
+ * Runs `thunks` after the running requests. A query's response may predate the
+ * change to be fetched, and a mutation may be about to end the session.
+ */
 export function refreshAfterChange(...thunks: RefreshThunk[]): RefreshThunk {
   return async (dispatch, getState) => {
     const { token } = getState().session;
-    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    await Promise.all([
+      ...dispatch(api.util.getRunningQueriesThunk()),
+      ...dispatch(api.util.getRunningMutationsThunk()),
+    ]);
     if (getState().session.token === token) {
       await Promise.all(thunks.map(thunk => dispatch(thunk)));
     }
+  };
+}
+
+export function refreshUser(): RefreshThunk {
+  return async dispatch => {
+    await dispatch(endpoints.getMe.initiate(undefined, REFETCH));
   };
 }
 
@@ -86,7 +98,7 @@ export function refreshAll(): RefreshThunk {
       dispatch(refreshCatalog()),
       dispatch(refreshOrders()),
       dispatch(endpoints.listAddresses.initiate(undefined, REFETCH)),
-      dispatch(endpoints.getMe.initiate(undefined, REFETCH)),
+      dispatch(refreshUser()),
       dispatch(endpoints.getConfig.initiate(undefined, REFETCH)),
     ]);
   };

@@ -1,3 +1,5 @@
+import { selectToken } from '@app/redux';
+import { refuse } from '@app/testing/createMockServer';
 import {
   cancelledOrder,
   completedOrder,
@@ -75,4 +77,30 @@ test('refetches after an event that arrives during an older request', async () =
   await jest.advanceTimersByTimeAsync(3_000);
 
   expect(listRates.select()(store.getState()).data).toEqual(data.rates);
+});
+
+test('ends the session when the server closes the socket for a revoked token', async () => {
+  const { store, server, sockets } = await synchronize([]);
+  server.onGet('/me').reply(...refuse(401, 'not_authenticated'));
+
+  sockets[0].onclose({ code: 4401 });
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(selectToken(store.getState())).toBeNull();
+});
+
+test('a deletion request gets its response although the socket closes first', async () => {
+  const { store, server, sockets, data } = await synchronize([]);
+  server.onGet('/me').reply(...refuse(401, 'not_authenticated'));
+  server
+    .onPost('/me/deletion')
+    .reply(
+      () => new Promise(resolve => setTimeout(resolve, 400, [200, data.user])),
+    );
+  const request = store.dispatch(api.endpoints.requestDeletion.initiate());
+
+  sockets[0].onclose({ code: 4401 });
+  await jest.advanceTimersByTimeAsync(450);
+
+  expect((await request).data).toEqual(data.user);
 });

@@ -7,6 +7,7 @@ import {
   refreshCatalog,
   refreshOrder,
   refreshOrders,
+  refreshUser,
 } from './refresh';
 
 function refreshForEvent(event: LiveEvent): AppThunk<Promise<void>> {
@@ -29,6 +30,8 @@ export function startSynchronization(token: string): AppThunk<() => void> {
       createSocket,
       token,
       onEvent: event => dispatch(refreshForEvent(event)),
+      // The 401 of this request ends the session.
+      onTokenRefused: () => dispatch(refreshAfterChange(refreshUser())),
     });
   };
 }
