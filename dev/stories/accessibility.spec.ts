@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { test } from './fixtures';
 import { openStory, waitForStableLayout } from './openStory';
 import { listStories } from './storyIndex';
 
@@ -23,7 +24,7 @@ async function listViolations(page: Page): Promise<string[]> {
 }
 
 for (const story of listStories()) {
-  test(`${story.title}/${story.name}`, async ({ page }) => {
+  test(`${story.title}/${story.name}`, async ({ storyPage: page }) => {
     await openStory(page, story, 'light');
     expect(await listViolations(page), 'light theme').toEqual([]);
 

@@ -32,6 +32,7 @@ export async function openStory(
 ): Promise<void> {
   const { viewport, colorScheme, language } = VARIANTS[variantName];
   const errorMessages: string[] = [];
+  page.removeAllListeners('pageerror').removeAllListeners('console');
   page.on('pageerror', error => errorMessages.push(error.message));
   page.on('console', message => {
     if (message.type() === 'error') {

@@ -1,5 +1,6 @@
-import { type Page, test } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import { test } from './fixtures';
 import { openStory, waitForStableLayout } from './openStory';
 import { getScreenshotPath } from './screenshotFiles';
 import { listScreenStories } from './storyIndex';
@@ -33,7 +34,9 @@ async function captureScrollingContent(page: Page, path: string) {
 
 for (const story of listScreenStories()) {
   for (const variantName of VARIANT_NAMES) {
-    test(`${story.title}/${story.name} ${variantName}`, async ({ page }) => {
+    test(`${story.title}/${story.name} ${variantName}`, async ({
+      storyPage: page,
+    }) => {
       await openStory(page, story, variantName);
       await page.screenshot({ path: getScreenshotPath(story, variantName) });
       if (variantName === 'light') {
