@@ -22,6 +22,7 @@ import { formatQuantity } from '@app/utils/numberFormats';
 
 import type { AddressFormValues } from '../addressForm';
 
+/** Its banners precede the row, because on a small screen the row ends the visible form. */
 export function LocationPinSection(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -41,6 +42,7 @@ export function LocationPinSection(): ReactElement {
   if (coordinates) {
     return (
       <>
+        <OutsideAreaWarning coordinates={coordinates} />
         <ListSection>
           <ListRow
             title={t('addresses.pinned')}
@@ -56,12 +58,17 @@ export function LocationPinSection(): ReactElement {
             }
           />
         </ListSection>
-        <OutsideAreaWarning coordinates={coordinates} />
       </>
     );
   }
   return (
     <>
+      {failure && (
+        <LocationFailureBanner
+          failure={failure}
+          advice={t('addresses.pin.advice')}
+        />
+      )}
       <ListSection>
         <ListRow
           title={t('addresses.pin.title')}
@@ -82,12 +89,6 @@ export function LocationPinSection(): ReactElement {
           onPress={addPin}
         />
       </ListSection>
-      {failure && (
-        <LocationFailureBanner
-          failure={failure}
-          advice={t('addresses.pin.advice')}
-        />
-      )}
     </>
   );
 }

@@ -6,7 +6,8 @@ import {
 } from '@app/features/areas/testing/scenarios';
 import { neverReply, refuse } from '@app/testing/createMockServer';
 import { homeAddress } from '@app/testing/fixtures';
-import { advanceTime, renderApp } from '@app/testing/renderApp';
+import { pressButton } from '@app/testing/pressButton';
+import { renderApp } from '@app/testing/renderApp';
 
 import {
   createEditScenario,
@@ -27,11 +28,6 @@ function renderForm(scenario = newAddressForm, reply = echoAddress) {
       server.onPut().reply(reply);
     },
   });
-}
-
-async function pressButton({ user }, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 async function fillAndSave(app, pincode = '560 038') {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { neverReply, refuse } from '@app/testing/createMockServer';
+import { pressButton } from '@app/testing/pressButton';
 import { advanceTime, renderApp } from '@app/testing/renderApp';
 
 import {
@@ -9,11 +10,6 @@ import {
   firstUse,
   inMysuru,
 } from '../testing/scenarios';
-
-async function pressButton({ user }, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function locateWith(result) {
   const app = await renderApp({

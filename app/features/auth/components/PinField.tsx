@@ -68,7 +68,7 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     borderWidth: 2,
     borderColor: colors.separator,
-    borderRadius: radii.medium,
+    borderRadius: radii.small,
     backgroundColor: colors.surface,
   },
   activeBox: { borderColor: colors.primary },

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { Keyboard, StatusBar, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,8 +48,11 @@ export function PhoneEntryScreen({
   }
 
   async function submitPhone(): Promise<void> {
-    setIsInvalid(!phone);
-    if (phone && !isRequesting && (await requestPin(phone))) {
+    if (!phone) {
+      setIsInvalid(true);
+      // The keyboard would cover the error below the field.
+      Keyboard.dismiss();
+    } else if (!isRequesting && (await requestPin(phone))) {
       navigation.navigate('PinVerify', { phone });
     }
   }

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
-import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLazyGetDataExportQuery } from '@app/api';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OPEN_ORDERS_FILTER, useListOrdersQuery } from '@app/api';
+import type { OrderRow } from '@app/api';
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
@@ -11,13 +11,13 @@ import { tileColors } from '@app/theme';
 import { CallSupportRow } from './CallSupportRow';
 
 /** The orders that were past their change deadline when deletion was requested. */
-export function RemainingOrders(): ReactElement | null {
+export function RemainingOrders({
+  orders,
+}: {
+  orders: OrderRow[];
+}): ReactElement {
   const { t } = useTranslation();
   const { formatSlot } = useDateFormats();
-  const orders = useListOrdersQuery(OPEN_ORDERS_FILTER).data?.results ?? [];
-  if (orders.length === 0) {
-    return null;
-  }
   return (
     <ListSection
       header={t('profile.pending.ordersHeader')}

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWithdrawDeletionMutation } from '@app/api';
+import {
+  OPEN_ORDERS_FILTER,
+  useListOrdersQuery,
+  useWithdrawDeletionMutation,
+} from '@app/api';
 import { RequestErrorBanner } from '@app/components/Banner';
 import { Button, TextButton } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -23,6 +27,8 @@ export function DeletionPendingScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const dueAt = useAppSelector(state => selectUser(state)?.deletionDueAt);
+  const orders = useListOrdersQuery(OPEN_ORDERS_FILTER).data?.results ?? [];
+  const hasOrders = orders.length > 0;
   const [withdrawDeletion, { isLoading, error }] =
     useWithdrawDeletionMutation();
 
@@ -52,14 +58,17 @@ export function DeletionPendingScreen(): ReactElement {
   return (
     <ScreenLayout footer={footer}>
       <EmptyState
+        // On a small screen it would push the orders out of sight.
         illustration={
-          <IconIllustration icon="account-clock-outline" tone="warning" />
+          !hasOrders && (
+            <IconIllustration icon="account-clock-outline" tone="warning" />
+          )
         }
         title={t('profile.pending.title')}
         message={t('profile.pending.message')}
       />
+      {hasOrders && <RemainingOrders orders={orders} />}
       {dueAt ? <DeletionDueCard dueAt={dueAt} /> : null}
-      <RemainingOrders />
     </ScreenLayout>
   );
 }

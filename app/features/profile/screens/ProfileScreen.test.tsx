@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { sessionExpired } from '@app/api';
 import { seller } from '@app/testing/fixtures';
+import { pressButton } from '@app/testing/pressButton';
 import { advanceTime, renderApp, restartApp } from '@app/testing/renderApp';
 
 import { deletionDates, profile } from '../testing/scenarios';
@@ -17,11 +18,6 @@ function renderProfile(scenario = {}) {
     },
     ...scenario,
   });
-}
-
-async function pressButton({ user }, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 async function confirmAction(app, name) {

@@ -16,7 +16,7 @@ export const addresses = {
     title: 'Delete this address?',
     keep: 'Keep it',
     done: 'Address deleted',
-    inUseTitle: "This address can't be deleted yet",
+    inUseTitle: 'This address is in use',
     showOrders: 'See my orders',
   },
   form: {
@@ -34,7 +34,7 @@ export const addresses = {
     pincode: 'Pincode',
     save: 'Save address',
     inUse:
-      "An open pickup uses this address. Its area can't change, and nothing can in the last 2 hours before pickup.",
+      "An open pickup uses this address. Its area can't change, and other changes close 2 hours before pickup.",
     deletedTitle: 'This address was deleted',
     deletedMessage: 'Go back to see the addresses you have now.',
   },

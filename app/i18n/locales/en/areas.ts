@@ -1,5 +1,5 @@
 export const areas = {
-  firstTitle: 'Where should we pick up?',
+  firstTitle: 'Where should we pick\u00a0up?',
   changeTitle: 'Pickup area',
   pickerTitle: 'Choose an area',
   locate: 'Use my location',

@@ -5,7 +5,7 @@ export const auth: Translation<typeof source> = {
   otherLanguage: 'English',
   phone: {
     title: 'घर बैठे कबाड़ बेचें',
-    subtitle: 'आज के भाव देखें, समय चुनें, और तौल होते ही पैसे पाएँ।',
+    subtitle: 'भाव देखें, समय चुनें, तौल होते ही पैसे पाएँ।',
     label: 'मोबाइल नंबर',
     hint: 'हम SMS से 6 अंकों का OTP भेजेंगे। आपका नंबर सिर्फ़ साइन इन और पिकअप के लिए इस्तेमाल होगा।',
     invalid: '10 अंकों का मोबाइल नंबर डालें, जो 6, 7, 8 या 9 से शुरू हो।',
@@ -30,13 +30,12 @@ export const auth: Translation<typeof source> = {
   delay: {
     lock: {
       title: 'यह नंबर लॉक है',
-      message:
-        '5 बार गलत OTP डाला गया, इसलिए आपके खाते की सुरक्षा के लिए साइन इन रोका गया है।',
+      message: '5 बार गलत OTP डाला गया। सुरक्षा के लिए साइन इन रोका गया है।',
     },
     rateLimit: {
       title: 'बहुत बार OTP मँगाया गया',
       message: 'इस नंबर पर अभी और OTP नहीं भेज सकते।',
     },
-    retryIn: '{{time}} बाद कोशिश करें',
+    retryIn: '{{time}} मिनट बाद कोशिश करें',
   },
 };
