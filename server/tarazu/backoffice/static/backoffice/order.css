@@ -52,7 +52,12 @@
 .details dl {
   display: grid;
   grid-template-columns: auto 1fr;
+  align-items: baseline;
   gap: 12px 20px;
+}
+.details .link {
+  display: inline-block;
+  padding: 6px 0;
 }
 .details dd {
   color: var(--text);
