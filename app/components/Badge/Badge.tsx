@@ -9,16 +9,19 @@ interface Props {
   label: string;
   tone: Tone;
   icon?: IconName;
+  /** On a brand-colored card, the badge is white in both color schemes. */
+  isOnBrand?: boolean;
 }
 
-export function Badge({ label, tone, icon }: Props): ReactElement {
+export function Badge({ label, tone, icon, isOnBrand }: Props): ReactElement {
   const { colors } = useTheme();
+  const color = isOnBrand ? 'brand' : tone;
+  const backgroundColor =
+    colors[isOnBrand ? 'onBrand' : (`${tone}Container` as const)];
   return (
-    <View
-      style={[styles.badge, { backgroundColor: colors[`${tone}Container`] }]}
-    >
-      {icon && <Icon name={icon} color={tone} size={sizes.smallIcon} />}
-      <Text variant="captionStrong" color={tone}>
+    <View style={[styles.badge, { backgroundColor }]}>
+      {icon && <Icon name={icon} color={color} size={sizes.smallIcon} />}
+      <Text variant="captionStrong" color={color}>
         {label}
       </Text>
     </View>
