@@ -36,13 +36,13 @@ export function NextPickupCard({ order }: { order: OrderRow }): ReactElement {
       style={styles.card}
     >
       <View style={styles.truck}>
-        <Icon name="truck-fast" color="brandHighlight" size={sizes.row} />
+        <Icon name="truck-fast" color="brandHighlight" size={sizes.largeTile} />
       </View>
       <View style={styles.topRow}>
         <Text variant="callout" color="onBrandSecondary">
           {t(isOverdue ? 'home.pickup.overdue' : 'home.pickup.next')}
         </Text>
-        <StatusBadge status={order.status} />
+        <StatusBadge isOnBrand status={order.status} />
       </View>
       <Text variant="headline" color="onBrand">
         {formatSlot(order)}
@@ -61,7 +61,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.medium,
     backgroundColor: colors.brand,
   },
-  truck: { position: 'absolute', right: spacing.lg, bottom: spacing.xxs },
+  truck: { position: 'absolute', right: spacing.lg, bottom: spacing.xs },
   topRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -69,5 +69,5 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  details: { marginRight: sizes.row + spacing.xs },
+  details: { marginRight: sizes.largeTile + spacing.sm },
 }));

@@ -23,7 +23,9 @@ export function AddressSection({
         subtitle={[formatLine(address), address.landmark]
           .filter(Boolean)
           .join('\n')}
-        leading={<IconTile icon="home-map-marker" color={tileColors.amber} />}
+        leading={
+          <IconTile icon="map-marker-outline" color={tileColors.amber} />
+        }
       />
       {notes ? (
         <ListRow

@@ -86,7 +86,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: -spacing.sm,
   },
   message: { flex: 1 },
   call: { maxWidth: '45%' },

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderRow } from '@app/api';
-import { ListRow } from '@app/components/ListRow';
+import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
+import { Touchable } from '@app/components/Touchable';
 import { useAddressFormats } from '@app/features/addresses';
 import { useDateFormats } from '@app/i18n';
 import { sizes, spacing } from '@app/theme';
@@ -15,12 +16,15 @@ import { useCategoryNames } from '../hooks/useCategoryNames';
 import { isOpenStatus } from '../orderRules';
 import { Thumbnail } from './Thumbnail';
 
+const MIN_TITLES_WIDTH = 96;
+
 export const OrderListRow = memo(function OrderListRowContent({
   order,
 }: {
   order: OrderRow;
 }): ReactElement {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const { formatDay, formatTimeRange } = useDateFormats();
   const { formatLabel } = useAddressFormats();
   const [firstName] = useCategoryNames(order.categoryIds);
@@ -33,16 +37,26 @@ export const OrderListRow = memo(function OrderListRowContent({
     : [scrap, formatLabel(order.addressLabel)];
 
   return (
-    <ListRow
-      title={formatDay(order.slotStart)}
-      subtitle={details.filter(Boolean).join(' · ')}
-      leading={<Thumbnail url={order.thumbnailUrl} size={sizes.button} />}
-      trailing={<RowAmount order={order} />}
-      hasChevron
+    <Touchable
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
       style={styles.row}
       testID="order-row"
-    />
+    >
+      <Thumbnail url={order.thumbnailUrl} size={sizes.button} />
+      {/* A wide amount wraps below the titles, so that it does not squeeze them. */}
+      <View style={styles.texts}>
+        <View
+          style={[styles.titles, { flexBasis: MIN_TITLES_WIDTH * fontScale }]}
+        >
+          <Text variant="bodyStrong">{formatDay(order.slotStart)}</Text>
+          <Text variant="caption" color="secondaryText">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <RowAmount order={order} />
+      </View>
+      <Icon name="chevron-right" />
+    </Touchable>
   );
 });
 
@@ -67,8 +81,21 @@ function RowAmount({ order }: { order: OrderRow }): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  amount: { maxWidth: '40%', marginRight: -spacing.sm },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginLeft: spacing.sm,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  amount: { marginLeft: 'auto' },
 });

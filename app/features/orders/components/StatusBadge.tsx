@@ -13,9 +13,18 @@ const STATUS_STYLES: Record<OrderStatus, { tone: Tone; icon: IconName }> = {
   cancelled: { tone: 'error', icon: 'close' },
 };
 
-export function StatusBadge({ status }: { status: OrderStatus }): ReactElement {
+interface Props {
+  status: OrderStatus;
+  isOnBrand?: boolean;
+}
+
+export function StatusBadge({ status, isOnBrand }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Badge label={t(`orders.statuses.${status}`)} {...STATUS_STYLES[status]} />
+    <Badge
+      label={t(`orders.statuses.${status}`)}
+      isOnBrand={isOnBrand}
+      {...STATUS_STYLES[status]}
+    />
   );
 }

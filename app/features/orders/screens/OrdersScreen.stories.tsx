@@ -52,6 +52,7 @@ export const LargeAmounts: Story = {
           ...largeOrder,
           id: 'order-large',
           status: 'completed',
+          slotStart: completedOrder.slotStart,
           finalInr: 120000.5,
         },
       ],
