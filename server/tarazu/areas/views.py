@@ -16,17 +16,20 @@ class AreaListView(APIView):
     def get(self, request: Request) -> Response:
         """List the active areas by name."""
         # The serializer only describes the schema: running it costs more than the query.
+        rows = Area.objects.filter(is_active=True).values_list(
+            "id", "name", "name_hi", "lat", "lng", "radius_km"
+        )
         return Response(
             [
                 {
-                    "id": area.id,
-                    "name": area.name,
-                    "nameHi": area.name_hi or None,
-                    "lat": area.lat,
-                    "lng": area.lng,
-                    "radiusKm": area.radius_km,
-                    "active": area.is_active,
+                    "id": area_id,
+                    "name": name,
+                    "nameHi": name_hi or None,
+                    "lat": lat,
+                    "lng": lng,
+                    "radiusKm": radius_km,
+                    "active": True,
                 }
-                for area in Area.objects.filter(is_active=True)
+                for area_id, name, name_hi, lat, lng, radius_km in rows
             ]
         )
