@@ -113,7 +113,7 @@ class Migration(migrations.Migration):
                 ('height', models.PositiveSmallIntegerField()),
                 ('uploaded_at', models.DateTimeField(default=django.utils.timezone.now)),
                 ('draft', models.ForeignKey(null=True, on_delete=django.db.models.deletion.SET_NULL, related_name='photos', to='orders.orderdraft')),
-                ('order', models.ForeignKey(null=True, on_delete=django.db.models.deletion.PROTECT, related_name='photos', to='orders.order')),
+                ('order', models.ForeignKey(db_index=False, null=True, on_delete=django.db.models.deletion.PROTECT, related_name='photos', to='orders.order')),
             ],
             options={
                 'ordering': ('sort_index',),
@@ -145,7 +145,7 @@ class Migration(migrations.Migration):
                 ('quantity', models.DecimalField(decimal_places=3, max_digits=9)),
                 ('rate_inr', models.DecimalField(decimal_places=2, max_digits=8, verbose_name='rate (₹)')),
                 ('amount_inr', models.DecimalField(decimal_places=2, max_digits=10, verbose_name='amount (₹)')),
-                ('order', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='receipt_lines', to='orders.order')),
+                ('order', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.CASCADE, related_name='receipt_lines', to='orders.order')),
                 ('rate_item', models.ForeignKey(on_delete=django.db.models.deletion.PROTECT, related_name='+', to='catalog.rateitem')),
             ],
             options={
@@ -154,7 +154,7 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name='order',
-            index=models.Index(fields=['user', '-created_at', '-id'], name='order_by_user'),
+            index=models.Index(fields=['user', '-created_at', '-id'], include=('reference', 'status', 'slot_start', 'address_label', 'quoted_inr', 'final_inr'), name='order_by_user'),
         ),
         migrations.AddIndex(
             model_name='order',
@@ -206,7 +206,7 @@ class Migration(migrations.Migration):
         ),
         migrations.AddConstraint(
             model_name='orderitem',
-            constraint=models.UniqueConstraint(fields=('order', 'category'), name='order_item_unique'),
+            constraint=models.UniqueConstraint(fields=('order', 'category'), include=('id',), name='order_item_unique'),
         ),
         migrations.AddConstraint(
             model_name='orderitem',
@@ -215,6 +215,14 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name='orderphoto',
             index=models.Index(condition=models.Q(('draft', None), ('order', None)), fields=['uploaded_at'], name='photo_detached'),
+        ),
+        migrations.AddIndex(
+            model_name='orderphoto',
+            index=models.Index(fields=['order', 'sort_index'], include=('id',), name='photo_by_order'),
+        ),
+        migrations.AddIndex(
+            model_name='receiptline',
+            index=models.Index(fields=['order'], include=('unit', 'quantity'), name='receipt_line_by_order'),
         ),
         migrations.AddConstraint(
             model_name='orderphoto',

@@ -95,7 +95,19 @@ class Order(UuidModel):
 
     class Meta:
         indexes = (
-            models.Index(fields=("user", "-created_at", "-id"), name="order_by_user"),
+            # A seller's orders lie on as many table pages, so their list reads only this index.
+            models.Index(
+                fields=("user", "-created_at", "-id"),
+                include=(
+                    "reference",
+                    "status",
+                    "slot_start",
+                    "address_label",
+                    "quoted_inr",
+                    "final_inr",
+                ),
+                name="order_by_user",
+            ),
             models.Index(
                 fields=("user",), condition=Q(status__in=OPEN_STATUSES), name="order_open_by_user"
             ),

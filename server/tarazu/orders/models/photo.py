@@ -47,7 +47,9 @@ class OrderPhoto(UuidModel):
     draft = models.ForeignKey(
         OrderDraft, on_delete=models.SET_NULL, null=True, related_name="photos"
     )
-    order = models.ForeignKey(Order, on_delete=models.PROTECT, null=True, related_name="photos")
+    order = models.ForeignKey(
+        Order, on_delete=models.PROTECT, null=True, related_name="photos", db_index=False
+    )
     sort_index = models.PositiveSmallIntegerField(default=0)
     width = models.PositiveSmallIntegerField()
     height = models.PositiveSmallIntegerField()
@@ -56,6 +58,8 @@ class OrderPhoto(UuidModel):
     class Meta:
         ordering = ("sort_index",)
         indexes = (
+            # With `id`, the order list reads only this index.
+            models.Index(fields=("order", "sort_index"), include=("id",), name="photo_by_order"),
             models.Index(
                 fields=("uploaded_at",), condition=Q(draft=None, order=None), name="photo_detached"
             ),

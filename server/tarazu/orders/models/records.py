@@ -26,7 +26,10 @@ class OrderItem(models.Model):
     class Meta:
         ordering = ("id",)
         constraints = (
-            models.UniqueConstraint(fields=("order", "category"), name="order_item_unique"),
+            # With `id`, the order list reads only this index.
+            models.UniqueConstraint(
+                fields=("order", "category"), include=("id",), name="order_item_unique"
+            ),
             models.CheckConstraint(
                 condition=Q(est_weight_kg__gt=0, est_weight_kg__lte=MAX_WEIGHT_KG),
                 name="order_item_weight_in_range",
@@ -61,7 +64,9 @@ class OrderEvent(models.Model):
 class ReceiptLine(models.Model):
     """A weighed item. The name, unit and rate are copies, which later catalog edits leave alone."""
 
-    order = models.ForeignKey(Order, on_delete=models.CASCADE, related_name="receipt_lines")
+    order = models.ForeignKey(
+        Order, on_delete=models.CASCADE, related_name="receipt_lines", db_index=False
+    )
     rate_item = models.ForeignKey(RateItem, on_delete=models.PROTECT, related_name="+")
     name = models.CharField(max_length=100)
     name_hi = models.CharField(max_length=100, blank=True)
@@ -72,6 +77,12 @@ class ReceiptLine(models.Model):
 
     class Meta:
         ordering = ("id",)
+        indexes = (
+            # A seller's summary reads only this index.
+            models.Index(
+                fields=("order",), include=("unit", "quantity"), name="receipt_line_by_order"
+            ),
+        )
         constraints = (
             models.CheckConstraint(
                 condition=Q(quantity__gt=0, rate_inr__gte=0), name="receipt_line_values_in_range"
