@@ -22,17 +22,34 @@ def test_pin_requested_during_an_outage_arrives_after_it(
     assert anonymous_client.verify_pin(phone, wait_for_pin(stack, phone)).status_code == 200
 
 
-def test_open_websocket_gets_updates_after_an_outage(stack, create_outage, api_client, order):
+def test_open_websocket_gets_updates_after_an_outage(
+    stack, create_outage, api_client, order, phone
+):
     with api_client.subscribe_to_updates() as websocket:
         with create_outage("redis"):
-            api_client.get("/health")
-        wait_until(lambda: is_subscribed(stack, order.user), "uvicorn to subscribe again")
+            # This request publishes a task, so a freeze outlasts the Redis timeouts.
+            api_client.request_pin(phone)
+        wait_for_subscription(stack, order.user)
 
         api_client.post(f"/orders/{order.id}/cancel", {})
 
         assert receive_event(websocket) == {"type": "order.changed", "orderId": str(order.id)}
 
 
-def is_subscribed(stack, seller):
+def test_seller_who_disconnected_during_an_outage_gets_updates_after_it(
+    stack, create_outage, api_client, order, phone
+):
+    with api_client.subscribe_to_updates() as websocket, create_outage("redis"):
+        websocket.close()
+        api_client.request_pin(phone)
+
+    with api_client.subscribe_to_updates() as websocket:
+        wait_for_subscription(stack, order.user)
+        api_client.post(f"/orders/{order.id}/cancel", {})
+
+        assert receive_event(websocket) == {"type": "order.changed", "orderId": str(order.id)}
+
+
+def wait_for_subscription(stack, seller):
     with Redis.from_url(stack.environment["REDIS_URL"]) as redis:
-        return bool(redis.pubsub_channels(f"*{seller.id}"))
+        wait_until(lambda: redis.pubsub_channels(f"*{seller.id}"), "uvicorn to subscribe")
