@@ -91,7 +91,7 @@ export function PhotosSection({ isValidated }: SectionProps): ReactElement {
             </View>
           ))}
           {photoCount < MAX_PHOTO_COUNT && (
-            <>
+            <View style={styles.sources}>
               <SourceTile
                 icon="camera-outline"
                 label={t('booking.photos.camera')}
@@ -104,7 +104,7 @@ export function PhotosSection({ isValidated }: SectionProps): ReactElement {
                 size={size}
                 onPress={pickFromGallery}
               />
-            </>
+            </View>
           )}
         </View>
         {photos.map(({ fileName }, index) => {
@@ -144,5 +144,6 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.small,
     backgroundColor: colors.background,
   },
+  sources: { flexGrow: 1, flexDirection: 'row', gap: TILE_GAP },
   source: { flexGrow: 1, backgroundColor: colors.successContainer },
 }));

@@ -96,7 +96,7 @@ export const booking: Translation<typeof source> = {
   },
   repeat: {
     copied: 'ऑर्डर {{reference}} से भर दिया है।',
-    copiedWithSlot: 'ऑर्डर {{reference}} से भर दिया है, उसी समय पर:\n{{slot}}',
+    copiedWithSlot: 'ऑर्डर {{reference}} जैसा, उसी समय पर:\n{{slot}}',
     takePhoto: 'नई फ़ोटो लें',
     replaceTitle: 'अधूरी बुकिंग बदल दें?',
     replaceMessage:
