@@ -3,6 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { spacing } from '@app/theme';
 
 const MIN_TILE_SIZE = 64;
+// Camera and Gallery share a row.
+const MIN_COLUMN_COUNT = 2;
 export const TILE_GAP = spacing.sm;
 // The screen's margins and the card's padding, on both sides.
 const HORIZONTAL_INSET = 4 * spacing.lg;
@@ -13,7 +15,7 @@ export function useTileSize(): number {
   const rowWidth = width - HORIZONTAL_INSET + TILE_GAP;
   const columnCount = Math.max(
     Math.floor(rowWidth / (MIN_TILE_SIZE * fontScale + TILE_GAP)),
-    1,
+    MIN_COLUMN_COUNT,
   );
   return Math.floor(rowWidth / columnCount - TILE_GAP);
 }
