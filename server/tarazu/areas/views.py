@@ -7,6 +7,11 @@ from tarazu.areas.models import Area
 from tarazu.areas.serializers import AreaSerializer
 from tarazu.common.schema import describe_errors
 
+# Built once, because building the queryset costs about as much as running it.
+_AREA_ROWS = Area.objects.filter(is_active=True).values_list(
+    "id", "name", "name_hi", "lat", "lng", "radius_km"
+)
+
 
 class AreaListView(APIView):
     @extend_schema(
@@ -16,9 +21,6 @@ class AreaListView(APIView):
     def get(self, request: Request) -> Response:
         """List the active areas by name."""
         # The serializer only describes the schema: running it costs more than the query.
-        rows = Area.objects.filter(is_active=True).values_list(
-            "id", "name", "name_hi", "lat", "lng", "radius_km"
-        )
         return Response(
             [
                 {
@@ -30,6 +32,6 @@ class AreaListView(APIView):
                     "radiusKm": radius_km,
                     "active": True,
                 }
-                for area_id, name, name_hi, lat, lng, radius_km in rows
+                for area_id, name, name_hi, lat, lng, radius_km in _AREA_ROWS.all()
             ]
         )
