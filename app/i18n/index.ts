@@ -1,4 +1,3 @@
-export type { DateFormats } from './dateFormats';
 export {
   useDateFormats,
   useErrorMessage,

@@ -1,5 +1,5 @@
 /** The states of the fake device. The first value of each switch is its default. */
-export const SWITCH_OPTIONS = {
+const SWITCH_OPTIONS = {
   network: ['online', 'slow', 'serverDown', 'offline'],
   location: ['inArea', 'farAway', 'denied', 'servicesOff', 'timeout'],
   camera: ['granted', 'denied', 'blocked', 'missing'],

@@ -13,7 +13,7 @@ import {
 const SECTIONS = ['items', 'photos', 'address', 'slot', 'notes'] as const;
 export type SectionName = (typeof SECTIONS)[number];
 
-export function selectItemsError(
+function selectItemsError(
   state: RootState,
 ): 'required' | 'retired' | 'invalidWeight' | undefined {
   const items = selectItems(state);
@@ -26,7 +26,7 @@ export function selectItemsError(
   return items.some(item => item.error) ? 'invalidWeight' : undefined;
 }
 
-export function selectPhotosError(
+function selectPhotosError(
   state: RootState,
 ): 'required' | 'uploadFailed' | undefined {
   if (selectPhotoCount(state) === 0) {
@@ -49,7 +49,7 @@ export function selectAddressError(
 }
 
 /** Availability is left to the server: a repeated Submit may name a slot that its first attempt filled. */
-export function selectSlotError(state: RootState): 'required' | undefined {
+function selectSlotError(state: RootState): 'required' | undefined {
   return state.booking.slot ? undefined : 'required';
 }
 

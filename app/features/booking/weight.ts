@@ -8,7 +8,7 @@ const GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d*)?$/;
 const DECIMAL_NUMBER = /^(\d+\.?\d*|\.\d+)$/;
 const EXCESS_DECIMALS = /\.\d{2}0*[1-9]/;
 
-export type WeightError = 'notNumber' | 'zero' | 'tooHeavy' | 'tooPrecise';
+type WeightError = 'notNumber' | 'zero' | 'tooHeavy' | 'tooPrecise';
 
 /** `weightKg` is null for an empty or invalid text. */
 export interface ParsedWeight {
