@@ -245,3 +245,21 @@ test('Book again takes at most 5 taps from Order detail to a submitted order', a
     notes: 'Second floor',
   });
 });
+
+test('notes and Submit stay reachable in the space above a keyboard', async ({
+  device,
+  form,
+  page,
+  seller,
+}) => {
+  await device.launchAppAs(seller);
+  await form.openForm();
+  const notes = page.getByRole('textbox', { name: 'Notes' });
+
+  // What a 300 dp keyboard leaves of a 360 × 640 screen.
+  await page.setViewportSize({ width: 360, height: 340 });
+  await notes.click();
+
+  await expect(notes).toBeInViewport({ ratio: 1 });
+  await expect(form.getButton('Submit')).toBeInViewport({ ratio: 1 });
+});

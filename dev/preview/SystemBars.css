@@ -18,9 +18,7 @@ body:has(.status-bar) > [style*='safe-area-inset-top'] {
   z-index: 10000;
   display: flex;
   align-items: center;
-  color: #fff;
   inset-inline: 0;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
@@ -29,8 +27,28 @@ body:has(.status-bar) > [style*='safe-area-inset-top'] {
   justify-content: space-between;
   height: var(--status-bar-height);
   padding: 0 26px;
-  font-size: 14px;
-  font-weight: 500;
+
+  &::before,
+  &::after {
+    width: 42px;
+    height: 12px;
+  }
+
+  &::before {
+    mask: url('clock.svg');
+  }
+
+  &::after {
+    mask: url('indicators.svg');
+  }
+}
+
+/* Black over a light screen, and white over a dark one. */
+.status-bar::before,
+.status-bar::after,
+.navigation-bar::before {
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
+  content: '';
 }
 
 .navigation-bar {
@@ -42,7 +60,5 @@ body:has(.status-bar) > [style*='safe-area-inset-top'] {
     width: 108px;
     height: 4px;
     border-radius: 2px;
-    background: currentcolor;
-    content: '';
   }
 }

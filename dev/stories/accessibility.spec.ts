@@ -14,7 +14,6 @@ async function listViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     // The default mode opens a second page per scan, to support cross-origin frames.
     .setLegacyMode()
-    .exclude('.status-bar')
     .withTags(WCAG_TAGS)
     .disableRules(WEB_ONLY_RULES)
     .analyze();
