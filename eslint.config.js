@@ -64,7 +64,7 @@ module.exports = [
         {
           groups: [
             ['^\\u0000'],
-            ['^node:', '^react$', '^react-native$', '^@?\\w'],
+            ['^node:', '^react\\u0000?$', '^react-native\\u0000?$', '^@?\\w'],
             ['^@app/'],
             ['^\\.'],
           ],

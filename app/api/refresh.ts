@@ -92,12 +92,24 @@ export function refreshOrders(): RefreshThunk {
   };
 }
 
+/** Covers closed orders, which `refreshOrders` skips once they are cached. */
+function retryFailedOrders(): RefreshThunk {
+  return async (dispatch, getState) => {
+    const state = getState();
+    const failedOrderIds = api.util
+      .selectCachedArgsForQuery(state, 'getOrder')
+      .filter(orderId => endpoints.getOrder.select(orderId)(state).isError);
+    await Promise.all(failedOrderIds.map(id => dispatch(refreshOrder(id))));
+  };
+}
+
 export function refreshAll(): RefreshThunk {
   return async dispatch => {
     await Promise.all([
       dispatch(refreshCatalog()),
       dispatch(refreshOrders()),
       dispatch(endpoints.listAddresses.initiate(undefined, REFETCH)),
+      dispatch(retryFailedOrders()),
       dispatch(refreshUser()),
       dispatch(endpoints.getConfig.initiate(undefined, REFETCH)),
     ]);

@@ -1,4 +1,5 @@
 import { selectToken } from '@app/redux';
+import { connectivityChanged } from '@app/redux/connectionSlice';
 import { refuse } from '@app/testing/createMockServer';
 import {
   cancelledOrder,
@@ -7,7 +8,7 @@ import {
 } from '@app/testing/fixtures';
 import { startStore } from '@app/testing/startStore';
 
-import { api, OPEN_ORDERS_FILTER, refreshOrders } from '.';
+import { api, OPEN_ORDERS_FILTER, refreshOrder, refreshOrders } from '.';
 import { startSynchronization } from './synchronize';
 
 const { getOrder, listOrders, listRates } = api.endpoints;
@@ -103,4 +104,18 @@ test('a deletion request gets its response although the socket closes first', as
   await jest.advanceTimersByTimeAsync(450);
 
   expect((await request).data).toEqual(data.user);
+});
+
+test("clears a closed order's failed refresh after reconnecting", async () => {
+  const { store, sendLiveEvent } = await synchronize([completedOrder]);
+  store.dispatch(connectivityChanged(false));
+  await store.dispatch(refreshOrder(completedOrder.id));
+
+  store.dispatch(connectivityChanged(true));
+  sendLiveEvent({ type: 'authenticated' });
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getOrder.select(completedOrder.id)(store.getState()).isSuccess).toBe(
+    true,
+  );
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-interface Refresh {
+export interface Refresh {
   isRefreshing: boolean;
   onRefresh: () => void;
 }

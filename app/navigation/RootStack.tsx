@@ -1,9 +1,9 @@
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
 
 import { AddressesScreen, AddressFormScreen } from '@app/features/addresses';
 import { AreaSelectScreen } from '@app/features/areas';

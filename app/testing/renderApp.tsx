@@ -1,5 +1,5 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import {
   createTestRuntime,

@@ -1,5 +1,5 @@
-import { View, type ViewProps } from 'react-native';
 import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import { createStylesHook, radii, spacing } from '@app/theme';
 

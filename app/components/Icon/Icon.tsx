@@ -1,8 +1,8 @@
+import type { ReactElement } from 'react';
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
 
 import { type ColorName, sizes, useTheme } from '@app/theme';
 

@@ -1,5 +1,5 @@
-import { Platform, StyleSheet, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Text } from '@app/components/Text';
 import { spacing } from '@app/theme';

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

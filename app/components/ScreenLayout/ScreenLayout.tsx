@@ -1,19 +1,20 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '@app/theme';
+import type { Refresh } from '@app/hooks/useRefresh';
+import { spacing } from '@app/theme';
 
 import { LargeTitle } from './LargeTitle';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useRefreshControl } from './useRefreshControl';
 
 interface Props extends Omit<ScreenFrameProps, 'onFooterHeightChange'> {
-  /** The result of `useRefresh`. */
-  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  refresh?: Refresh;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
@@ -25,7 +26,7 @@ export function ScreenLayout({
   ...frameProps
 }: Props): ReactElement {
   const { header, footer, isFullBleed } = frameProps;
-  const { colors } = useTheme();
+  const refreshControl = useRefreshControl(refresh);
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -35,16 +36,7 @@ export function ScreenLayout({
         bottomOffset={footerHeight + spacing.lg}
         contentInsetAdjustmentBehavior={header ? 'automatic' : 'never'}
         keyboardShouldPersistTaps="handled"
-        refreshControl={
-          refresh && (
-            <RefreshControl
-              refreshing={refresh.isRefreshing}
-              onRefresh={refresh.onRefresh}
-              colors={[colors.brand]}
-              tintColor={colors.primary}
-            />
-          )
-        }
+        refreshControl={refreshControl}
         contentContainerStyle={[
           styles.content,
           !isFullBleed && styles.margins,

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Separator } from '@app/components/ListSection';
 import { createStylesHook, radii } from '@app/theme';

@@ -1,13 +1,15 @@
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '@app/theme';
+import { useRefreshControl } from '@app/components/ScreenLayout';
+import type { Refresh } from '@app/hooks/useRefresh';
+import { spacing } from '@app/theme';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
@@ -21,8 +23,7 @@ interface Props<Item> extends Pick<
   | 'testID'
 > {
   ref?: Ref<FlashListRef<Item>>;
-  /** The result of `useRefresh`. */
-  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  refresh?: Refresh;
   /** Whether the frame has a footer, which already clears the safe area. */
   hasFooter?: boolean;
   /** Scrolls with the list, above its first row. */
@@ -39,7 +40,7 @@ export function ScreenList<Item>({
   children,
   ...listProps
 }: Props<Item>): ReactElement {
-  const { colors } = useTheme();
+  const refreshControl = useRefreshControl(refresh);
   const { bottom } = useSafeAreaInsets();
 
   return (
@@ -50,16 +51,7 @@ export function ScreenList<Item>({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      refreshControl={
-        refresh && (
-          <RefreshControl
-            refreshing={refresh.isRefreshing}
-            onRefresh={refresh.onRefresh}
-            colors={[colors.brand]}
-            tintColor={colors.primary}
-          />
-        )
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={[
         styles.content,
         { paddingBottom: (hasFooter ? 0 : bottom) + spacing.xl },

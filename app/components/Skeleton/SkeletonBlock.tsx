@@ -1,5 +1,5 @@
-import { type DimensionValue, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { type DimensionValue, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '@app/theme';
 

@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps } from 'react-native';
 import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
 
 import {
   type ColorName,

@@ -1,9 +1,9 @@
+import type { ReactElement, Ref } from 'react';
 import {
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import type { ReactElement, Ref } from 'react';
 
 import { typography, useTheme } from '@app/theme';
 

@@ -1,5 +1,5 @@
-import { ActivityIndicator } from 'react-native';
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,5 @@
-import { ActivityIndicator } from 'react-native';
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { Area } from '@app/api';

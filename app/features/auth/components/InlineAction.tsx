@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from '@app/components/Button';
 import { Text } from '@app/components/Text';

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { illustrationColors, useTheme } from '@app/theme';

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { refreshOrders } from '@app/api';

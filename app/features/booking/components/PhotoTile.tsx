@@ -1,5 +1,5 @@
-import { Image, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@app/components/Icon';

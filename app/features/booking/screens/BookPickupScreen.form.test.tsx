@@ -2,10 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { neverReply, refuse } from '@app/testing/createMockServer';
 import { areas, homeAddress, shopAddress } from '@app/testing/fixtures';
+import { pressButton } from '@app/testing/pressButton';
 import { advanceTime, restartApp } from '@app/testing/renderApp';
 
 import { completeDraft, createBookingScenario } from '../testing/fixtures';
-import { getDraft, pressButton, renderBooking } from '../testing/helpers';
+import { getDraft, renderBooking } from '../testing/helpers';
 
 const getChip = name => screen.getByRole('checkbox', { name });
 const getWeightInput = () => screen.getByLabelText('Paper, weight in kg');

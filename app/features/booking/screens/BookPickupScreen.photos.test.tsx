@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { refuse } from '@app/testing/createMockServer';
+import { pressButton } from '@app/testing/pressButton';
 import { advanceTime } from '@app/testing/renderApp';
 
 import {
@@ -8,7 +9,7 @@ import {
   createDraftPhotos,
   PHOTOS_URL,
 } from '../testing/fixtures';
-import { pressButton, renderBooking } from '../testing/helpers';
+import { renderBooking } from '../testing/helpers';
 
 const ALL_RETRIES_MS = 7_100;
 const rejectCall = () => Promise.reject(new Error('The native call failed.'));

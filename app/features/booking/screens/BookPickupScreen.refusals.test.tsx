@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { refuse } from '@app/testing/createMockServer';
 import { homeAddress, pendingOrder, shopAddress } from '@app/testing/fixtures';
+import { pressButton } from '@app/testing/pressButton';
 
 import { EMPTY_DRAFT } from '../draft';
 import { completeDraft, PHOTOS_URL, TOMORROW_SLOT } from '../testing/fixtures';
@@ -9,7 +10,6 @@ import {
   getDraft,
   getOrderHeading,
   listOrderRequests,
-  pressButton,
   renderBooking,
 } from '../testing/helpers';
 

@@ -6,9 +6,10 @@ import {
   createSlots,
   shopAddress,
 } from '@app/testing/fixtures';
+import { pressButton } from '@app/testing/pressButton';
 
 import { completeDraft } from '../testing/fixtures';
-import { getDraft, pressButton, renderBooking } from '../testing/helpers';
+import { getDraft, renderBooking } from '../testing/helpers';
 
 // `completedOrder` was on a Saturday at 3 pm.
 const NEXT_SATURDAY_SLOT_START = '2027-01-16T15:00:00+05:30';

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { refuse } from '@app/testing/createMockServer';
 import { createOrderPhoto, pendingOrder } from '@app/testing/fixtures';
+import { pressButton } from '@app/testing/pressButton';
 import { advanceTime, restartApp } from '@app/testing/renderApp';
 
 import { EMPTY_DRAFT } from '../draft';
@@ -15,7 +16,6 @@ import {
   getDraft,
   getOrderHeading,
   listOrderRequests,
-  pressButton,
   renderBooking,
   replyAfter,
 } from '../testing/helpers';

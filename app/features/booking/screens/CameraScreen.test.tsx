@@ -2,8 +2,10 @@ import { useImperativeHandle } from 'react';
 import { AppState, View } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@app/testing/pressButton';
+
 import { createDraftPhotos } from '../testing/fixtures';
-import { getDraft, pressButton, renderBooking } from '../testing/helpers';
+import { getDraft, renderBooking } from '../testing/helpers';
 
 async function openCamera(camera = {}, { system, ...scenario } = {}) {
   const app = await renderBooking({

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@app/testing/renderApp';
 import { startStore } from '@app/testing/startStore';
 
 import {
@@ -15,11 +14,6 @@ export function renderBooking(scenario?: BookingScenario) {
 
 export function startBookingStore(scenario?: BookingScenario) {
   return startStore(createBookingScenario(scenario));
-}
-
-export async function pressButton({ user }, name: string | RegExp) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 export function getDraft({ store }) {

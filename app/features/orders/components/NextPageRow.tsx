@@ -1,5 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { type ClosedStatus, useListClosedOrdersInfiniteQuery } from '@app/api';

@@ -6,6 +6,7 @@ import {
   createSlotFields,
   pendingOrder,
 } from '@app/testing/fixtures';
+import { pressButton } from '@app/testing/pressButton';
 import { advanceTime, renderApp } from '@app/testing/renderApp';
 
 import { createDetailScenario } from '../testing/scenarios';
@@ -17,11 +18,6 @@ const NEW_SLOT_START = '2027-01-12T15:00:00+05:30';
 const renderOrder = (order, scenario) =>
   renderApp(createDetailScenario(order, scenario));
 const getButton = name => screen.getByRole('button', { name });
-
-async function pressButton({ user }, name) {
-  await user.press(getButton(name));
-  await advanceTime();
-}
 
 describe('the deadline', () => {
   const lateScenario = { now: '2027-01-11T09:30:00+05:30' };

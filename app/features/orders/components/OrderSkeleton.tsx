@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@app/components/Card';
 import { Skeleton, SkeletonBlock } from '@app/components/Skeleton';

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Order, useListCategoriesQuery } from '@app/api';

@@ -1,5 +1,5 @@
-import { Image, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@app/components/Icon';
 import { createStylesHook, radii } from '@app/theme';

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { Order, OrderEventType } from '@app/api';

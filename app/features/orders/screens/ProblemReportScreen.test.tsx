@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { refuse } from '@app/testing/createMockServer';
 import { completedOrder } from '@app/testing/fixtures';
-import { advanceTime, renderApp } from '@app/testing/renderApp';
+import { pressButton } from '@app/testing/pressButton';
+import { renderApp } from '@app/testing/renderApp';
 
 import { createReportScenario } from '../testing/scenarios';
 
@@ -23,11 +24,6 @@ async function fillReport({ user }) {
     screen.getByRole('radio', { name: "The weight wasn't right" }),
   );
   await user.paste(getNotesField(), 'It was 25 kg at home.');
-}
-
-async function pressButton({ user }, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 test('the report carries the type and the note', async () => {
