@@ -19,6 +19,7 @@ from tarazu.slots.models import Slot
 from tarazu.slots.tests.factories import SlotFactory, get_slot_start
 
 OPERATOR_PASSWORD = "deployment-test-password"
+REPORTED_LOG_LENGTH = 3000
 phone_indexes = itertools.count()
 
 
@@ -32,6 +33,16 @@ def stack(django_db_blocker):
         with Stack(database_url) as stack:
             yield stack
         connection.close()
+
+
+@pytest.hookimpl(wrapper=True)
+def pytest_runtest_makereport(item):
+    """Add the end of each log to a failure's report, because the logs go with the stack."""
+    report = yield
+    if report.failed and (stack := item.funcargs.get("stack")):
+        for path in sorted(stack.log_directory.iterdir()):
+            report.sections.append((path.name, path.read_text()[-REPORTED_LOG_LENGTH:]))
+    return report
 
 
 @pytest.fixture(autouse=True)

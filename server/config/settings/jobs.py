@@ -1,6 +1,9 @@
 """Celery and the Channels layer, which share one Redis."""
 
+import redis
 from celery.schedules import crontab
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
 
 from config.settings.core import TIME_ZONE
 from config.settings.environment import env, get_secure_url
@@ -59,11 +62,20 @@ CELERY_BEAT_SCHEDULE = {
     },
 }
 
+_channel_layer_host = {
+    "address": REDIS_URL,
+    # Nothing reads the subscriber's connection while no WebSocket is open. These two options
+    # replace it if Redis restarted in that time, instead of failing the next WebSocket.
+    "health_check_interval": 1,
+    "retry": Retry(NoBackoff(), retries=1, supported_errors=(redis.ConnectionError,)),
+    **_redis_timeouts,
+}
+
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
-            "hosts": [{"address": REDIS_URL, **_redis_timeouts}],
+            "hosts": [_channel_layer_host],
             "prefix": REDIS_KEY_PREFIX,
         },
     },

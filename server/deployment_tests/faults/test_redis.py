@@ -1,3 +1,5 @@
+import time
+
 from redis import Redis
 
 from deployment_tests.clients import receive_event
@@ -50,6 +52,25 @@ def test_seller_who_disconnected_during_an_outage_gets_updates_after_it(
         assert receive_event(websocket) == {"type": "order.changed", "orderId": str(order.id)}
 
 
-def wait_for_subscription(stack, seller):
+def test_first_websocket_after_a_restart_gets_updates(stack, api_client, order):
+    with api_client.subscribe_to_updates():
+        wait_for_subscription(stack, order.user)
+    wait_until(lambda: not is_subscribed(stack, order.user), "uvicorn to unsubscribe")
+    with stack.processes["redis"].stopped():
+        # Longer than the channel layer's health_check_interval.
+        time.sleep(2)
+
+    with api_client.subscribe_to_updates() as websocket:
+        wait_for_subscription(stack, order.user)
+        api_client.post(f"/orders/{order.id}/cancel", {})
+
+        assert receive_event(websocket) == {"type": "order.changed", "orderId": str(order.id)}
+
+
+def is_subscribed(stack, seller):
     with Redis.from_url(stack.environment["REDIS_URL"]) as redis:
-        wait_until(lambda: redis.pubsub_channels(f"*{seller.id}"), "uvicorn to subscribe")
+        return bool(redis.pubsub_channels(f"*{seller.id}"))
+
+
+def wait_for_subscription(stack, seller):
+    wait_until(lambda: is_subscribed(stack, seller), "uvicorn to subscribe")

@@ -67,11 +67,15 @@ def replace_references(value, valid_value):
 
 
 def send_and_roll_back(case, headers):
-    with transaction.atomic():
+    # A view's durable transaction would refuse to run inside `transaction.atomic`.
+    savepoint_id = transaction.savepoint()
+    try:
         case.call_and_validate(headers=headers, checks=CHECKS)
         # Foreign keys are otherwise checked only by a commit.
         connection.check_constraints()
-        transaction.set_rollback(True)
+    finally:
+        transaction.savepoint_rollback(savepoint_id)
+        transaction.savepoint_commit(savepoint_id)
 
 
 @schema.parametrize()
