@@ -87,5 +87,8 @@ def read_unit_command(unit_name, directory, port=None):
     command = unit["Service"]["ExecStart"].replace("%i", str(port))
     for path in ("/srv/tarazu", "/var/lib/tarazu"):
         command = command.replace(path, str(directory))
+    if unit_name == "tarazu-worker.service":
+        # Stands in for Restart=always. Celery exits if a task ends across a Redis reconnection.
+        command = f"sh -c 'while :; do {command}; sleep {unit['Service']['RestartSec']}; done'"
     limit_bytes = int(unit["Service"]["LimitDATA"].removesuffix("M")) * 1024 * 1024
     return ["prlimit", f"--data={limit_bytes}", *shlex.split(command)]
