@@ -2,6 +2,7 @@ import hashlib
 import secrets
 from datetime import timedelta
 
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from tarazu.accounts.models import Token, User
@@ -10,6 +11,7 @@ from tarazu.common.live_updates import publish_tokens_revoked
 TOKEN_IDLE_TIMEOUT = timedelta(days=30)
 # `last_used_at` is written at most this often, so that reads stay reads.
 LAST_USE_RESOLUTION = timedelta(hours=1)
+ALL_TOKENS = Token.objects.all()
 
 
 def hash_token_key(key: str) -> str:
@@ -23,10 +25,10 @@ def issue_token(*, user: User) -> str:
     return key
 
 
-def find_valid_token(*, key: str) -> Token | None:
+def find_valid_token(*, key: str, tokens: QuerySet[Token] = ALL_TOKENS) -> Token | None:
     """Return the token for `key`, or None if it is expired or revoked."""
     try:
-        token = Token.objects.get(digest=hash_token_key(key))
+        token = tokens.get(digest=hash_token_key(key))
     except Token.DoesNotExist:
         return None
     is_expired = timezone.now() - token.last_used_at >= TOKEN_IDLE_TIMEOUT

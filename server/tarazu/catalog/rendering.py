@@ -1,6 +1,6 @@
 """Response bodies, rendered once per catalog revision in each process.
 
-A request costs one single-row query for the revision. That row commits together with every edit,
+A request reads the revision's row along with its token. That row commits together with every edit,
 so no server can answer with older content, and Redis is not involved. Each function takes
 `revision` only as its cache key; read it first, so that the content is never older than the key.
 """

@@ -8,13 +8,12 @@ from tarazu.catalog.models import CatalogRevision
 from tarazu.common.live_updates import publish_rates_changed
 
 REVISION_ROW_ID = 1
-# Built once, because every request for rates or categories reads it.
-_TOKENS = CatalogRevision.objects.values_list("token", flat=True)
+REVISION_TOKENS = CatalogRevision.objects.values_list("token", flat=True)
 
 
 def get_catalog_revision() -> uuid.UUID | None:
     """Return the current token, or None if nothing has been written to the catalog."""
-    return next(iter(_TOKENS.all()), None)
+    return next(iter(REVISION_TOKENS.all()), None)
 
 
 def advance_catalog_revision() -> None:

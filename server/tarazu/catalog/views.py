@@ -1,17 +1,22 @@
+from typing import Any
 from uuid import UUID
 
+from django.db.models import Subquery
 from django.http import HttpResponse, HttpResponseBase
 from django.shortcuts import get_object_or_404
 from django.utils.cache import get_conditional_response
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
+from rest_framework.authentication import BaseAuthentication
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from tarazu.accounts.authentication import BearerTokenAuthentication
+from tarazu.accounts.models import Token
 from tarazu.catalog.models import CategoryIcon, RateItem
 from tarazu.catalog.rendering import RenderedBody, render_categories, render_rates
-from tarazu.catalog.revisions import get_catalog_revision
+from tarazu.catalog.revisions import REVISION_TOKENS
 from tarazu.catalog.selectors import list_rate_history
 from tarazu.catalog.serializers import (
     CategorySerializer,
@@ -33,7 +38,21 @@ def create_revalidated_response(request: Request, body: RenderedBody) -> HttpRes
     return get_conditional_response(request, etag=body.etag, response=response) or response
 
 
-class CategoryListView(APIView):
+class CachedCatalogView(APIView):
+    """Reads the catalog revision with the token, so that a cached response costs one query."""
+
+    tokens = Token.objects.annotate(catalog_revision=Subquery(REVISION_TOKENS))
+
+    def get_authenticators(self) -> list[BaseAuthentication]:
+        return [BearerTokenAuthentication(self.tokens)]
+
+    def get_revision(self) -> UUID | None:
+        token: Any = self.request.auth
+        revision: UUID | None = token.catalog_revision
+        return revision
+
+
+class CategoryListView(CachedCatalogView):
     @extend_schema(
         operation_id="listCategories",
         responses={
@@ -44,7 +63,7 @@ class CategoryListView(APIView):
     def get(self, request: Request) -> HttpResponseBase:
         """List the active categories in display order. Supports `If-None-Match`."""
         origin = f"{request.scheme}://{request.get_host()}"
-        body = render_categories(get_catalog_revision(), origin)
+        body = render_categories(self.get_revision(), origin)
         return create_revalidated_response(request, body)
 
 
@@ -70,7 +89,7 @@ class CategoryIconView(APIView):
         )
 
 
-class RateListView(APIView):
+class RateListView(CachedCatalogView):
     @extend_schema(
         operation_id="listRates",
         parameters=[RateQuerySerializer],
@@ -86,7 +105,7 @@ class RateListView(APIView):
             query = RateQuerySerializer(data=request.query_params)
             query.is_valid(raise_exception=True)
             category_id = query.validated_data.get("categoryId")
-        body = render_rates(get_catalog_revision(), category_id)
+        body = render_rates(self.get_revision(), category_id)
         return create_revalidated_response(request, body)
 
 

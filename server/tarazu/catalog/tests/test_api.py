@@ -126,11 +126,11 @@ class TestCaching:
         assert count_queries(api_client, url) == expected_query_count
 
     @pytest.mark.parametrize("url", ["/rates", "/categories"])
-    def test_repeated_request_reads_only_the_token_and_the_revision(self, api_client, url):
+    def test_repeated_request_takes_one_query(self, api_client, url):
         RateItemFactory()
         api_client.get(url)
 
-        assert count_queries(api_client, url) == 2
+        assert count_queries(api_client, url) == 1
 
     @pytest.mark.parametrize("etag_prefix", ["", "W/"])
     def test_unchanged_rates_answer_304(self, api_client, etag_prefix):
