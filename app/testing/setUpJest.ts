@@ -1,6 +1,8 @@
 import { cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { setFontScale } from './setFontScale';
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -19,6 +21,7 @@ configure({ asyncUtilTimeout: 5_000 });
 // Every test runs on fake timers, so that none waits in real time or leaves a timer behind.
 beforeEach(() => {
   jest.useFakeTimers();
+  setFontScale(1);
 });
 
 afterEach(() => {

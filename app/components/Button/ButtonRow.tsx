@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@app/theme';
 
-const MIN_BUTTON_WIDTH = 120;
+const MIN_BUTTON_WIDTH = 104;
 
 /** Places buttons side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {

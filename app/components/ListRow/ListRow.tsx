@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@app/components/Icon';
 import { Text } from '@app/components/Text';
 import { Touchable } from '@app/components/Touchable';
+import { useIsTextLarge } from '@app/hooks/useIsTextLarge';
 import { type ColorName, sizes, spacing } from '@app/theme';
 
 type ControlProps = Pick<
@@ -20,8 +21,8 @@ interface Props extends ControlProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
-  /** Secondary text at the end of the row. */
-  value?: string;
+  /** Text at the end of the row. It moves below the titles when text is large. */
+  value?: string | ReactElement;
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -41,6 +42,15 @@ export function ListRow({
   style,
   ...controlProps
 }: Props): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const valueElement =
+    typeof value === 'string' ? (
+      <Text color="secondaryText" align={isTextLarge ? undefined : 'right'}>
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   const content = (
     <>
       {leading}
@@ -53,11 +63,12 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isTextLarge && value ? (
+          <View style={styles.stackedValue}>{valueElement}</View>
+        ) : null}
       </View>
-      {value ? (
-        <Text color="secondaryText" align="right" style={styles.value}>
-          {value}
-        </Text>
+      {!isTextLarge && value ? (
+        <View style={styles.inlineValue}>{valueElement}</View>
       ) : null}
       {trailing}
       {hasChevron && <Icon name="chevron-right" />}
@@ -84,5 +95,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   titles: { flex: 1 },
-  value: { maxWidth: '50%' },
+  inlineValue: { maxWidth: '50%', alignItems: 'flex-end' },
+  stackedValue: { alignItems: 'flex-start' },
 });

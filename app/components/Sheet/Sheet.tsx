@@ -112,6 +112,9 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.scrim,
   },
   sheet: {
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
+    borderColor: colors.separator,
     borderTopLeftRadius: radii.large,
     borderTopRightRadius: radii.large,
     backgroundColor: colors.background,

@@ -88,6 +88,7 @@ export function AddressForm({ header, address, onSaved }: Props): ReactElement {
           <AddressTextField
             name="landmark"
             label={t('addresses.form.landmark')}
+            placeholder={t('addresses.form.landmarkExample')}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('pincode')}
@@ -96,6 +97,7 @@ export function AddressForm({ header, address, onSaved }: Props): ReactElement {
           <AddressTextField
             name="pincode"
             label={t('addresses.form.pincode')}
+            placeholder={t('addresses.form.pincodeExample')}
             autoComplete="postal-code"
             inputMode="numeric"
           />

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { Category } from '@app/api';
@@ -8,6 +8,7 @@ import { CategoryTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { Text } from '@app/components/Text';
 import { TextInput } from '@app/components/TextInput';
+import { useIsTextLarge } from '@app/hooks/useIsTextLarge';
 import { useLocalizedName } from '@app/i18n';
 import { useAppDispatch, useAppSelector } from '@app/redux';
 import { createStylesHook, radii, sizes, spacing } from '@app/theme';
@@ -16,8 +17,6 @@ import { weightChanged } from '../slice';
 import { parseWeight } from '../weight';
 
 const INPUT_WIDTH = 72;
-// Above this font scale, the field would leave too little width for the name.
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface Props {
   category: Category;
@@ -33,7 +32,7 @@ export function ItemRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { fontScale } = useWindowDimensions();
+  const isInline = !useIsTextLarge();
   const [isFocused, setIsFocused] = useState(false);
   const name = useLocalizedName()(category);
   const categoryId = category.id;
@@ -57,7 +56,6 @@ export function ItemRow({
   // A weight that is still being typed, such as `0.`, is not an error yet.
   const { error } = parseWeight(isFocused && !isValidated ? '' : weightText);
   const errorMessage = error && t(`booking.items.weightErrors.${error}`);
-  const isInline = fontScale <= MAX_INLINE_FONT_SCALE;
   const field = (
     <View
       style={[

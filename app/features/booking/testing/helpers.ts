@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderApp } from '@app/testing/renderApp';
 import { startStore } from '@app/testing/startStore';
 
 import {

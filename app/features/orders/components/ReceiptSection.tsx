@@ -36,7 +36,7 @@ export function ReceiptSection({
           key={index}
           title={getName(line)}
           subtitle={formatCalculation(line)}
-          trailing={
+          value={
             <Text variant="bodyStrong">{formatRupees(line.amountInr)}</Text>
           }
           testID="receipt-line"
@@ -49,7 +49,7 @@ export function ReceiptSection({
             ? t(`orders.receipt.paidBy.${paymentMethod}`)
             : undefined
         }
-        trailing={<Text variant="sectionTitle">{formatRupees(finalInr)}</Text>}
+        value={<Text variant="sectionTitle">{formatRupees(finalInr)}</Text>}
         testID="receipt-total"
       />
     </ListSection>

@@ -52,22 +52,20 @@ export function RateRow({ rate, isExpanded, onPress }: Props): ReactElement {
         aria-expanded={isExpanded}
         onPress={onPress}
         style={styles.row}
-        trailing={
+        value={
           <>
-            <View style={styles.amounts}>
-              <RateAmount rate={rate} />
-              {changeInr !== 0 && (
-                <View style={styles.change}>
-                  <Icon name={icon} color={color} size={sizes.smallIcon} />
-                  <Text variant="captionStrong" color={color}>
-                    {changeAmount}
-                  </Text>
-                </View>
-              )}
-            </View>
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+            <RateAmount rate={rate} />
+            {changeInr !== 0 && (
+              <View style={styles.change}>
+                <Icon name={icon} color={color} size={sizes.smallIcon} />
+                <Text variant="captionStrong" color={color}>
+                  {changeAmount}
+                </Text>
+              </View>
+            )}
           </>
         }
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
       />
       {/* The key reloads the history after a live change of the rate. */}
       {isExpanded && <RateTrend key={rate.updatedAt} rateItemId={rate.id} />}
@@ -81,6 +79,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingRight: spacing.md,
   },
-  amounts: { maxWidth: '50%', alignItems: 'flex-end' },
   change: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });

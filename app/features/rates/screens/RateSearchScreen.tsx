@@ -96,11 +96,7 @@ export function RateSearchScreen({
               title={getName(rate)}
               subtitle={getName(category)}
               leading={<CategoryTile category={category} />}
-              trailing={
-                <View style={styles.amount}>
-                  <RateAmount rate={rate} />
-                </View>
-              }
+              value={<RateAmount rate={rate} />}
               onPress={() =>
                 navigation.navigate('RateList', {
                   categoryId: category.id,
@@ -121,5 +117,4 @@ export function RateSearchScreen({
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  amount: { maxWidth: '45%' },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -30,6 +31,7 @@ function Day({
   const styles = useStyles();
   const { haptics } = useServices();
   const { formatWithTemplate } = useDateFormats();
+  const { fontScale } = useWindowDimensions();
   const isToday = useToday() === date;
   const day = formatWithTemplate(date, t('slots.dayTemplate'));
   const weekday = isToday ? t('time.today') : formatWithTemplate(date, 'ddd');
@@ -46,6 +48,7 @@ function Day({
       }}
       style={[
         styles.day,
+        { minWidth: MIN_DAY_WIDTH * fontScale },
         !hasFreeSlot && styles.unavailableDay,
         isSelected && styles.selectedDay,
       ]}
@@ -107,7 +110,6 @@ const useStyles = createStylesHook(colors => ({
   strip: { flexGrow: 1, gap: spacing.xs },
   day: {
     flexGrow: 1,
-    minWidth: MIN_DAY_WIDTH,
     paddingVertical: spacing.sm,
     borderRadius: radii.small,
     backgroundColor: colors.surface,

@@ -29,9 +29,11 @@ export const addresses = {
     line1: 'House and street',
     line1Example: 'Flat or shop number, building, street',
     landmark: 'Landmark (optional)',
+    landmarkExample: 'A nearby shop, school or temple',
     area: 'Area',
     chooseArea: 'Choose an area',
     pincode: 'Pincode',
+    pincodeExample: '6 digits',
     save: 'Save address',
     inUse:
       "An open pickup uses this address. Its area can't change, and other changes close 2 hours before pickup.",

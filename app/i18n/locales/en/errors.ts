@@ -29,7 +29,7 @@ export const errors = {
   pin_incorrect: "That PIN isn't right.",
   rate_limited: 'Too many tries. Please wait a while.',
   reschedule_limit_reached:
-    'A pickup can be moved 3 times, and this one has been.',
+    'A pickup can be moved 3 times, and you have used all 3.',
   service_unavailable:
     "We're having trouble at our end. Try again in a minute.",
   slot_full: 'That time has just filled up. Pick another.',

@@ -32,9 +32,11 @@ export const addresses: Translation<typeof source> = {
     line1: 'मकान और गली',
     line1Example: 'मकान नंबर, बिल्डिंग, गली',
     landmark: 'लैंडमार्क (ज़रूरी नहीं)',
+    landmarkExample: 'पास की दुकान, स्कूल या मंदिर',
     area: 'इलाका',
     chooseArea: 'इलाका चुनें',
     pincode: 'पिनकोड',
+    pincodeExample: '6 अंक',
     save: 'पता सेव करें',
     inUse:
       'इस पते पर एक पिकअप चालू है। इसका इलाका नहीं बदल सकता, और पिकअप से 2 घंटे पहले सारे बदलाव बंद हो जाते हैं।',

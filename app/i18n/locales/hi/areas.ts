@@ -27,7 +27,7 @@ export const areas: Translation<typeof source> = {
   },
   location: {
     permissionDenied:
-      'तराज़ू को लोकेशन की इजाज़त नहीं है, इसलिए हम आपकी जगह नहीं जान सकते। {{advice}}',
+      'तराज़ू को लोकेशन की अनुमति नहीं है, इसलिए हम आपकी जगह नहीं जान सकते। {{advice}}',
     servicesDisabled: 'आपके फ़ोन की लोकेशन बंद है। {{advice}}',
     unavailable: 'अभी आपकी लोकेशन नहीं मिल पाई। {{advice}}',
   },

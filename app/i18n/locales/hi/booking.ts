@@ -16,7 +16,7 @@ export const booking: Translation<typeof source> = {
     retired_one: 'आपकी चुनी हुई {{count}} चीज़ अब हम नहीं लेते।',
     retired_other: 'आपकी चुनी हुई {{count}} चीज़ें अब हम नहीं लेते।',
     removeRetired: 'इस बुकिंग से हटाएँ',
-    pricedPerPiece: 'दाम पीस के हिसाब से',
+    pricedPerPiece: 'दाम नग के हिसाब से',
     kg: 'किलो',
     weightLabel: '{{name}}, वज़न किलो में',
     weightHint: 'वज़न भरना ज़रूरी नहीं। अंदाज़ा भी चलेगा।',

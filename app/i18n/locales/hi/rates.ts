@@ -10,7 +10,7 @@ export const rates: Translation<typeof source> = {
   updatedOn: '{{date}} का भाव',
   increase: '{{amount}} बढ़ा',
   decrease: '{{amount}} घटा',
-  footnote: 'आख़िरी दाम आपके सामने तौलकर तय होता है।',
+  footnote: 'पक्का दाम आपके सामने तौलकर तय होता है।',
   outdated: {
     offline: 'आप ऑफ़लाइन हैं। ये भाव पुराने हो सकते हैं।',
     failed: 'नए भाव लोड नहीं हुए। ये भाव पुराने हो सकते हैं।',
