@@ -11,7 +11,9 @@ AWS_S3_CLIENT_CONFIG = Config(
     connect_timeout=2,
     read_timeout=5,
     retries={"mode": "standard", "total_max_attempts": 1},
-    s3={"addressing_style": "path"},
+    # TLS, or loopback, already protects a body, so it is not also hashed for the signature.
+    s3={"addressing_style": "path", "payload_signing_enabled": False},
+    parameter_validation=False,
     # Several self-hosted stores reject the checksum trailers that boto3 sends by default.
     request_checksum_calculation="when_required",
     response_checksum_validation="when_required",

@@ -6,13 +6,13 @@ from decimal import Decimal
 from typing import Any, NamedTuple, TypedDict, cast
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Count, F, Func, JSONField, Model, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import Count, F, Func, JSONField, Model, OuterRef, Q, QuerySet, Sum
 from django_stubs_ext import WithAnnotations
 
 from tarazu.accounts.models import User
 from tarazu.catalog.models import Unit
 from tarazu.common.errors import ErrorCode, ServiceError
+from tarazu.common.expressions import CachedArraySubquery, CachedSubquery
 from tarazu.orders.models import Order, OrderEvent, OrderItem, OrderPhoto, OrderStatus, ReceiptLine
 
 PAGE_SIZE = 20
@@ -70,18 +70,20 @@ class JsonRow(Func):
     output_field = JSONField()
 
 
-def _select_rows(model: type[Model], *field_names: str) -> ArraySubquery:
+def _select_rows(model: type[Model], *field_names: str) -> CachedArraySubquery:
     rows = model._default_manager.filter(order=OuterRef("id"))
-    return ArraySubquery(rows.values_list(JsonRow(*field_names)))
+    return CachedArraySubquery(rows.values_list(JsonRow(*field_names)))
 
 
 # Both querysets are built once, because resolving their subqueries costs more than running them.
 _ORDER_ROWS = (
     Order.objects.annotate(
-        category_ids=ArraySubquery(
+        category_ids=CachedArraySubquery(
             OrderItem.objects.filter(order=OuterRef("id")).values("category")
         ),
-        first_photo_id=Subquery(OrderPhoto.objects.filter(order=OuterRef("id")).values("id")[:1]),
+        first_photo_id=CachedSubquery(
+            OrderPhoto.objects.filter(order=OuterRef("id")).values("id")[:1]
+        ),
     )
     .order_by("-created_at", "-id")
     .values_list(*OrderRow._fields)
