@@ -6,6 +6,7 @@ export {
 } from './api';
 export * from './generated';
 export {
+  refreshAddresses,
   refreshAll,
   refreshCatalog,
   refreshOrder,

@@ -41,6 +41,12 @@ export function refreshCatalog(): RefreshThunk {
   };
 }
 
+export function refreshAddresses(): RefreshThunk {
+  return async dispatch => {
+    await dispatch(endpoints.listAddresses.initiate(undefined, REFETCH));
+  };
+}
+
 export function refreshOrder(orderId: string): RefreshThunk {
   return async dispatch => {
     await dispatch(endpoints.getOrder.initiate(orderId, REFETCH));
@@ -108,7 +114,7 @@ export function refreshAll(): RefreshThunk {
     await Promise.all([
       dispatch(refreshCatalog()),
       dispatch(refreshOrders()),
-      dispatch(endpoints.listAddresses.initiate(undefined, REFETCH)),
+      dispatch(refreshAddresses()),
       dispatch(retryFailedOrders()),
       dispatch(refreshUser()),
       dispatch(endpoints.getConfig.initiate(undefined, REFETCH)),
