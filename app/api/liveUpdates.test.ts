@@ -1,6 +1,6 @@
 import { getSocketUrl, subscribeToLiveUpdates } from './liveUpdates';
 
-function subscribe() {
+function subscribeWithMockSockets() {
   const sockets = [];
   const onEvent = jest.fn();
   const unsubscribe = subscribeToLiveUpdates({
@@ -28,7 +28,7 @@ test('uses wss for an https API', () => {
 });
 
 test('authenticates with its first message', () => {
-  const { sockets } = subscribe();
+  const { sockets } = subscribeWithMockSockets();
 
   sockets[0].onopen();
 
@@ -40,7 +40,7 @@ test('authenticates with its first message', () => {
 test.each(['<html>', '{"type":"added.later"}'])(
   'ignores the message %s',
   data => {
-    const { sockets, onEvent } = subscribe();
+    const { sockets, onEvent } = subscribeWithMockSockets();
 
     sockets[0].onmessage({ data });
 
@@ -50,7 +50,7 @@ test.each(['<html>', '{"type":"added.later"}'])(
 
 test('doubles the reconnect delay up to a limit, with jitter', () => {
   jest.spyOn(Math, 'random').mockReturnValue(0.5);
-  const { sockets } = subscribe();
+  const { sockets } = subscribeWithMockSockets();
 
   const delays = Array.from({ length: 7 }, () =>
     measureReconnectDelay(sockets),
@@ -60,7 +60,7 @@ test('doubles the reconnect delay up to a limit, with jitter', () => {
 });
 
 test('resets the reconnect delay once authenticated', () => {
-  const { sockets } = subscribe();
+  const { sockets } = subscribeWithMockSockets();
   measureReconnectDelay(sockets);
   measureReconnectDelay(sockets);
 
@@ -70,11 +70,22 @@ test('resets the reconnect delay once authenticated', () => {
 });
 
 test('does not reconnect after unsubscribing', () => {
-  const { sockets, unsubscribe } = subscribe();
+  const { sockets, unsubscribe } = subscribeWithMockSockets();
   sockets[0].onclose({ code: 1006 });
 
   unsubscribe();
   jest.advanceTimersByTime(60_000);
 
   expect(sockets).toHaveLength(1);
+});
+
+test('closes a socket that opens after unsubscribing, without sending the token', () => {
+  const { sockets, unsubscribe } = subscribeWithMockSockets();
+  unsubscribe();
+  sockets[0].close.mockClear();
+
+  sockets[0].onopen();
+
+  expect(sockets[0].send).not.toHaveBeenCalled();
+  expect(sockets[0].close).toHaveBeenCalledTimes(1);
 });

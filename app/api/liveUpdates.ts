@@ -54,7 +54,7 @@ export function subscribeToLiveUpdates({
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function connect(): void {
+  function openSocket(): void {
     socket = createSocket();
     socket.onopen = () => {
       socket.send(JSON.stringify({ type: 'authenticate', token }));
@@ -70,16 +70,21 @@ export function subscribeToLiveUpdates({
       if (code === CLOSE_NOT_AUTHENTICATED) {
         onTokenRefused();
       }
-      reconnectTimer = setTimeout(connect, getReconnectDelayMs(failureCount));
+      reconnectTimer = setTimeout(
+        openSocket,
+        getReconnectDelayMs(failureCount),
+      );
       failureCount += 1;
     };
   }
 
-  connect();
+  openSocket();
   return () => {
     clearTimeout(reconnectTimer);
     socket.onclose = null;
     socket.onmessage = null;
+    // Android ignores `close` on a socket that is still connecting.
+    socket.onopen = () => socket.close();
     socket.close();
   };
 }
