@@ -1,9 +1,8 @@
-{% extends "backoffice/standalone.html" %}
+{% extends "backoffice/error.html" %}
 
 {% block title %}No access{% endblock %}
 
-{% block content %}
+{% block message %}
   <h1>No access</h1>
   <p>Your account cannot open this page. Ask your administrator if you need it.</p>
-  <a href="{% url 'admin:index' %}">Go to the start page</a>
 {% endblock %}

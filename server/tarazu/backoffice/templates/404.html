@@ -1,8 +1,8 @@
-{% extends "backoffice/standalone.html" %}
+{% extends "backoffice/error.html" %}
 
 {% block title %}Page not found{% endblock %}
 
-{% block content %}
+{% block message %}
   <h1>Page not found</h1>
-  <p>This page does not exist, or what it showed has been erased. Go back and try another link.</p>
+  <p>This page does not exist, or what it showed has been erased.</p>
 {% endblock %}

@@ -48,10 +48,6 @@ p {
   color: light-dark(#5b6660, #9eaba3);
   font-size: 15px;
 }
-a {
-  color: var(--primary);
-  font-weight: 600;
-}
 .error {
   padding: 12px 16px;
   border-radius: 10px;
@@ -70,7 +66,7 @@ label {
   font-weight: 600;
 }
 input,
-button {
+.button {
   min-height: 48px;
   padding: 0 14px;
   border: 1px solid light-dark(#c6cec8, #47524c);
@@ -83,15 +79,18 @@ input:focus-visible {
   outline: 2px solid var(--primary);
   outline-offset: -1px;
 }
-button {
+.button {
+  display: grid;
+  place-items: center;
   margin-top: 24px;
   border: 0;
   background: var(--primary);
   color: light-dark(#fff, #05301a);
   font-weight: 600;
+  text-decoration: none;
   cursor: pointer;
 }
-button:active {
+.button:active {
   filter: brightness(0.88);
 }
 

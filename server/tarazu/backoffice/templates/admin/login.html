@@ -14,7 +14,7 @@
     {{ form.username }}
     <label for="{{ form.password.id_for_label }}">Password</label>
     {{ form.password }}
-    <button type="submit">Sign in</button>
+    <button class="button" type="submit">Sign in</button>
   </form>
   <p>Forgot your password? Ask your administrator to set a new one.</p>
 {% endblock %}
