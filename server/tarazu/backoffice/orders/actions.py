@@ -108,8 +108,6 @@ class RescheduleView(OrderActionView):
 
 
 class AcknowledgeAddressView(OrderActionView):
-    http_method_names = ["post"]
-
     def render_form(self, form: forms.Form, **context: Any) -> HttpResponse:
         """The form is a single button on the order's page."""
         return self.redirect_to_order()

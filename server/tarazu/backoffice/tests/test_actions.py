@@ -166,6 +166,14 @@ def test_marking_an_address_as_seen_clears_the_flag(operator_client):
     assert not order.needs_address_review
 
 
+def test_opening_the_mark_as_seen_url_leads_to_the_order(operator_client):
+    order = OrderFactory(needs_address_review=True)
+
+    response = operator_client.get(get_order_url(order, "acknowledge_address"))
+
+    assert response["Location"] == get_order_url(order)
+
+
 @pytest.mark.parametrize(
     "action", ["assign_collector", "cancel", "complete", "confirm", "reschedule", "revise_quote"]
 )
