@@ -62,15 +62,26 @@ def _read_csv(content: bytes) -> Dataset:
         ) from error
 
     # Only the header is sniffed, since a title row or a decimal comma would mislead the sniffer.
-    header_line = next((line for line in lines[:MAX_HEADER_ROW_NUMBER] if _is_header(line)), "")
-    delimiter = _sniff_delimiter(header_line)
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+    header_line = next(filter(_is_header_line, lines[:MAX_HEADER_ROW_NUMBER]), "")
+    return _create_dataset(_iterate_csv_rows(lines, _sniff_delimiter(header_line)))
+
+
+def _iterate_csv_rows(lines: list[str], delimiter: str) -> Iterator[Row]:
+    # The added blank line is read as an empty row, unless an unclosed quoted cell includes it.
+    # `strict=True` would detect that too, but it also refuses a space after a closing quote.
+    reader = csv.reader([*lines, "\n"], delimiter=delimiter, skipinitialspace=True)
+    row_count = 0
+    row: Row = []
     try:
-        return _create_dataset(reader)
+        for row in reader:
+            row_count += 1
+            yield row
     except csv.Error as error:
         raise RateFileError(
-            f"Line {reader.line_num} cannot be read. Look for a quotation mark that is not closed."
+            f"Row {row_count + 1} cannot be read. Look for a quotation mark that is not closed."
         ) from error
+    if row:
+        raise RateFileError(f"Row {row_count}: A quotation mark is not closed.")
 
 
 def _sniff_delimiter(line: str) -> str:
@@ -80,7 +91,7 @@ def _sniff_delimiter(line: str) -> str:
         return ","
 
 
-def _is_header(line: str) -> bool:
+def _is_header_line(line: str) -> bool:
     return _is_header_row(re.split(f"[{CSV_DELIMITERS}]", line, maxsplit=MAX_COLUMN_COUNT))
 
 

@@ -1,6 +1,7 @@
 """The mapping between a file's columns and `RateItem`, for django-import-export."""
 
 import difflib
+import re
 from collections.abc import Callable
 from functools import cached_property, partial
 from typing import Any
@@ -52,6 +53,16 @@ def parse_text(attribute: str, text: str) -> str:
     return text
 
 
+def parse_hindi_name(text: str) -> str:
+    # In a row that omits this cell, an unquoted rate of 1,200 puts its 200 here.
+    if re.fullmatch(r"[0-9.]+", text):
+        raise ValueError(
+            f"“{text}” is not a Hindi name. "
+            "Put a rate that has a comma, such as 1,200, in quotation marks."
+        )
+    return parse_text("name_hi", text)
+
+
 class RateItemResource(resources.ModelResource):
     """Collects a file's rows in `imported_rates` and writes nothing. Use one per import."""
 
@@ -59,7 +70,7 @@ class RateItemResource(resources.ModelResource):
     item = create_field("item", "name", partial(parse_text, "name"))
     unit = create_field("unit", "unit", parse_unit)
     rate = create_field("rate", "rate_inr", parse_rate)
-    item_hi = create_field("item_hi", "name_hi", partial(parse_text, "name_hi"))
+    item_hi = create_field("item_hi", "name_hi", parse_hindi_name)
     search_terms = create_field("search_terms", "search_terms", partial(parse_text, "search_terms"))
 
     class Meta:

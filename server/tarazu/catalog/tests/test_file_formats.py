@@ -27,6 +27,7 @@ CSV_VARIANTS = {
     "title row": "Rates by category and item, January\n\n" + CLEAN_CSV,
     "blank rows": CLEAN_CSV.replace("\n", "\n,,,\n\n"),
     "trailing separators": CLEAN_CSV.replace("\n", ",\n"),
+    "space after a quoted cell": CLEAN_CSV.replace('",', '" ,'),
     "tabs": "".join("\t".join(map(str, row)) + "\n" for row in CLEAN_ROWS),
     "other header order, case and an extra column": (
         "Rate (₹),Notes, UNIT ,Item Name,Category\n"
@@ -81,6 +82,12 @@ CSV_REFUSALS = {
     "Row 3: There are more cells": b"category,item,unit,rate,item_hi\n\nPaper,Almirah,piece,1,200,",
     "has lost its Hindi": b'category,item,unit,rate,item_hi\n"Iron, steel",Iron,kg,14,????',
     "quotation mark that is not closed": f'{HEADER}Paper,"{"x" * 200_000}'.encode(),
+    "Row 2: A quotation mark is not closed": (
+        b'category,item,unit,rate,notes\n"Iron, steel",Iron,kg,14,"rusty\nPaper,Books,kg,12,\n'
+    ),
+    "“200” is not a Hindi name": (
+        b'category,item,unit,rate,item_hi\n"Iron, steel",Almirah,piece,1,200'
+    ),
     "more than 5,000 rows": (HEADER + "Paper,Books,kg,12\n" * 5001).encode(),
     "larger than 2 MB": bytes(2 * 1024 * 1024 + 1),
 }
