@@ -6,7 +6,6 @@ from uuid import UUID
 from django import forms
 from django.contrib import messages
 from django.contrib.auth.mixins import PermissionRequiredMixin
-from django.db import transaction
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
@@ -19,7 +18,11 @@ from tarazu.catalog.models import PendingRateFile, RateItem
 from tarazu.catalog.rate_files.errors import RateFileError
 from tarazu.catalog.rate_files.preview import LARGE_CHANGE_PERCENT, summarize_import
 from tarazu.catalog.rate_files.reading import MAX_FILE_BYTES
-from tarazu.catalog.rate_files.services import import_rate_file, preview_rate_file
+from tarazu.catalog.rate_files.services import (
+    import_pending_file,
+    preview_rate_file,
+    save_pending_file,
+)
 
 IMPORT_PERMISSIONS = ("catalog.add_rateitem", "catalog.change_rateitem")
 
@@ -50,13 +53,9 @@ class RateImportView(UnfoldModelAdminViewMixin, FormView[RateFileForm]):
             context = self.get_context_data(form=form, file_name=file.name, problems=error.problems)
             return self.render_to_response(context)
 
-        # Each upload gets a new id, so that an older preview cannot apply a newer file.
-        pending_file = PendingRateFile(
-            uploader=cast(User, self.request.user), name=file.name, content=content
+        pending_file = save_pending_file(
+            uploader=cast(User, self.request.user), file_name=file.name, content=content
         )
-        PendingRateFile.objects.filter(uploader=pending_file.uploader).delete()
-        pending_file.save()
-
         changed_rates = [rate for rate in rates if not rate.is_unchanged]
         context = self.get_context_data(
             pending_file=pending_file,
@@ -72,21 +71,20 @@ class RateImportView(UnfoldModelAdminViewMixin, FormView[RateFileForm]):
 class RateImportConfirmView(PermissionRequiredMixin, View):
     permission_required = IMPORT_PERMISSIONS
 
-    @transaction.atomic
+    def get(self, request: HttpRequest, file_id: UUID) -> HttpResponse:
+        """The sign-in page redirects here if the session ended after the preview."""
+        return redirect("admin:catalog_rateitem_import")
+
     def post(self, request: HttpRequest, file_id: UUID) -> HttpResponse:
-        author = cast(User, request.user)
-        pending_files = PendingRateFile.objects.filter(id=file_id, uploader=author)
-        file = pending_files.select_for_update().first()
-        if file is None:
-            messages.warning(request, "That file was already applied, or replaced by a newer one.")
-            return redirect("admin:catalog_rateitem_changelist")
         try:
-            rates = import_rate_file(
-                file_name=file.name, content=bytes(file.content), author=author
+            file_name, rates = import_pending_file(
+                uploader=cast(User, request.user), file_id=file_id
             )
+        except PendingRateFile.DoesNotExist:
+            messages.warning(request, "That file was already applied, or replaced by a newer one.")
         except RateFileError as error:
             messages.error(request, f"Nothing was imported. {error.problems[0]}")
             return redirect("admin:catalog_rateitem_import")
-        pending_files.delete()
-        messages.success(request, f"Imported {file.name}: {summarize_import(rates)}.")
+        else:
+            messages.success(request, f"Imported {file_name}: {summarize_import(rates)}.")
         return redirect("admin:catalog_rateitem_changelist")

@@ -23,6 +23,8 @@ from tarazu.catalog.models import RateItem, RateItemQuerySet
 from tarazu.catalog.rate_files.services import export_rates_as_csv, export_rates_as_xlsx
 from tarazu.catalog.selectors import get_outdated_rate_cutoff, list_outdated_rate_items
 
+RATE_FIELDS = frozenset({"rate_inr", "unit"})
+
 
 class FreshnessFilter(admin.SimpleListFilter):
     title = "last update"
@@ -55,16 +57,16 @@ class RateItemAdmin(SpreadWarningAdmin):
     actions_submit_line = ("save_and_mark_as_checked",)
 
     def get_urls(self) -> list[URLPattern]:
-        wrap = self.admin_site.admin_view
+        wrap_view = self.admin_site.admin_view
         return [
             path(
                 "import/",
-                wrap(RateImportView.as_view(model_admin=self)),
+                wrap_view(RateImportView.as_view(model_admin=self)),
                 name="catalog_rateitem_import",
             ),
             path(
                 "import/<uuid:file_id>/",
-                wrap(RateImportConfirmView.as_view()),
+                wrap_view(RateImportConfirmView.as_view()),
                 name="catalog_rateitem_import_confirm",
             ),
             *super().get_urls(),
@@ -73,18 +75,18 @@ class RateItemAdmin(SpreadWarningAdmin):
     def formfield_for_dbfield(
         self, db_field: "models.Field[Any, Any]", request: HttpRequest, **kwargs: object
     ) -> forms.Field | None:
-        # The form then knows which rate the page showed, and `save_model` can tell an edit from
-        # a page that was opened before a colleague changed the rate.
+        # The form then knows which values the page showed, and `save_model` can tell an edit from
+        # a page that was opened before a colleague changed them.
         field: forms.Field | None = super().formfield_for_dbfield(
-            db_field, request, show_hidden_initial=db_field.name == "rate_inr", **kwargs
+            db_field, request, show_hidden_initial=db_field.name in RATE_FIELDS, **kwargs
         )
         return field
 
     def save_model(
         self, request: HttpRequest, obj: RateItem, form: forms.ModelForm[RateItem], change: bool
     ) -> None:
-        if change and not {"rate_inr", "unit"} & set(form.changed_data):
-            obj.refresh_from_db(fields=["rate_inr"])
+        if change and RATE_FIELDS.isdisjoint(form.changed_data):
+            obj.refresh_from_db(fields=list(RATE_FIELDS))
         services.save_rate_items(items=[obj], author=cast(User, request.user), is_checked=False)
         # Unfold runs `actions_submit_line` from here.
         super().save_model(request, obj, form, change)
@@ -100,7 +102,8 @@ class RateItemAdmin(SpreadWarningAdmin):
     @admin.display(description="Updated on", ordering="updated_at")
     def render_updated_on(self, item: RateItem) -> str:
         day = format_date(timezone.localtime(item.updated_at), "j M Y")
-        if item.is_active and item.updated_at <= get_outdated_rate_cutoff():
+        is_published = item.is_active and item.category.is_active
+        if is_published and item.updated_at <= get_outdated_rate_cutoff():
             label = {"text": "Outdated", "variant": "warning"}
             return format_html("{} {}", day, render_to_string("unfold/helpers/label.html", label))
         return day

@@ -1,11 +1,13 @@
-"""The entry points that the operator site and `manage.py import_rates` share."""
+"""The entry points of the operator site and of `manage.py import_rates`."""
+
+from uuid import UUID
 
 from django.db import transaction
 from import_export.formats.base_formats import CSV, XLSX
 from tablib import Dataset
 
 from tarazu.accounts.models import User
-from tarazu.catalog.models import RateItem
+from tarazu.catalog.models import PendingRateFile, RateItem
 from tarazu.catalog.rate_files.errors import RateFileError
 from tarazu.catalog.rate_files.preview import ImportedRate
 from tarazu.catalog.rate_files.reading import ROW_NUMBER_COLUMN, read_rate_file
@@ -28,6 +30,27 @@ def import_rate_file(*, file_name: str, content: bytes, author: User | None) -> 
         rates = _match_rows(dataset)
         save_rate_items(items=[rate.item for rate in rates], author=author, is_checked=True)
     return rates
+
+
+@transaction.atomic
+def save_pending_file(*, uploader: User, file_name: str, content: bytes) -> PendingRateFile:
+    """Replace the uploader's pending file. Its new id keeps an older preview from applying it."""
+    # Without this lock, two parallel uploads would both insert a row for `uploader`.
+    User.objects.select_for_update(no_key=True).get(id=uploader.id)
+    PendingRateFile.objects.filter(uploader=uploader).delete()
+    return PendingRateFile.objects.create(uploader=uploader, name=file_name, content=content)
+
+
+@transaction.atomic
+def import_pending_file(*, uploader: User, file_id: UUID) -> tuple[str, list[ImportedRate]]:
+    """Import and delete a pending file, and return its name and its rates.
+
+    Raises `PendingRateFile.DoesNotExist` if it was already imported or replaced.
+    """
+    file = PendingRateFile.objects.select_for_update().get(id=file_id, uploader=uploader)
+    rates = import_rate_file(file_name=file.name, content=bytes(file.content), author=uploader)
+    file.delete()
+    return file.name, rates
 
 
 def export_rates_as_csv() -> bytes:

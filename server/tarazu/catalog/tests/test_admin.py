@@ -1,8 +1,10 @@
 import io
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
+from django.test import Client
 from django.urls import reverse
 from django.utils import timezone
 from PIL import Image
@@ -11,7 +13,7 @@ from tarazu.areas.tests.helpers import create_staff_client
 from tarazu.catalog.models import CategoryIcon, PendingRateFile, RateChange, RateItem
 from tarazu.catalog.tests.factories import CategoryFactory, RateChangeFactory, RateItemFactory
 from tarazu.catalog.tests.helpers import change_rate, create_png
-from tarazu.common.tests.helpers import count_queries
+from tarazu.common.tests.helpers import count_queries, run_in_parallel
 
 pytestmark = pytest.mark.django_db
 
@@ -84,6 +86,7 @@ class TestRates:
             "category": item.category_id,
             "name": item.name,
             "unit": item.unit,
+            "initial-unit": item.unit,
             "rate_inr": item.rate_inr,
             "initial-rate_inr": item.rate_inr,
             "is_active": "on",
@@ -119,6 +122,25 @@ class TestRates:
         self.submit_form(staff_client, displayed_item, name="Renamed")
 
         assert RateItem.objects.values_list("name", "rate_inr").get() == ("Renamed", 20)
+
+    def test_older_page_does_not_revert_a_newer_unit(self, staff_client):
+        displayed_item = RateItemFactory(unit="kg", rate_inr=14)
+        RateItem.objects.update(unit="piece", rate_inr=300)
+
+        self.submit_form(staff_client, displayed_item, name="Renamed")
+
+        assert RateItem.objects.values_list("unit", "rate_inr").get() == ("piece", 300)
+
+    @pytest.mark.parametrize("field_name", ["rate_inr", "unit"])
+    def test_form_carries_the_value_that_it_shows(self, staff_client, field_name):
+        page = staff_client.get(f"{RATES_URL}{RateItemFactory().id}/change/").text
+
+        assert f'name="initial-{field_name}"' in page
+
+    def test_unit_is_edited(self, staff_client):
+        self.submit_form(staff_client, RateItemFactory(unit="kg"), unit="piece")
+
+        assert RateItem.objects.get().unit == "piece"
 
     def test_duplicate_name_in_a_category_is_refused(self, staff_client):
         books = RateItemFactory(name="Books")
@@ -170,6 +192,14 @@ class TestRates:
         response = staff_client.get(RATES_URL, {"freshness": "outdated"})
 
         assert list(response.context["cl"].result_list) == [outdated_item]
+
+    @pytest.mark.parametrize("is_category_active", [True, False])
+    def test_only_a_published_rate_is_labelled_as_outdated(self, staff_client, is_category_active):
+        RateItemFactory(
+            category__is_active=is_category_active, updated_at=timezone.now() - timedelta(days=9)
+        )
+
+        assert ("Outdated" in staff_client.get(RATES_URL).text) == is_category_active
 
     def test_export_is_a_download(self, staff_client):
         RateItemFactory(category__name="Paper", name="Books", rate_inr=12)
@@ -225,6 +255,21 @@ class TestImport:
 
         assert "replaced by a newer one" in response.text
         assert RateItem.objects.get().rate_inr == 10
+
+    def test_opening_the_confirmation_url_leads_to_the_upload_form(self, staff_client):
+        file_id = self.upload_rate(staff_client, 12).context["pending_file"].id
+
+        assert staff_client.get(f"{IMPORT_URL}{file_id}/")["Location"] == IMPORT_URL
+
+    @pytest.mark.django_db(transaction=True)
+    def test_parallel_uploads_leave_one_pending_file(self, staff_client):
+        clients = [Client() for _ in range(6)]
+        for client in clients:
+            client.cookies.update(staff_client.cookies)
+
+        run_in_parallel(partial(self.upload_rate, client, 12) for client in clients)
+
+        assert PendingRateFile.objects.count() == 1
 
     def test_bad_row_is_shown_as_text(self, staff_client):
         assert "Row 2: The rate “&lt;b&gt;”" in self.upload_rate(staff_client, "<b>").text
