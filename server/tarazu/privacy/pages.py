@@ -7,6 +7,7 @@ from django.conf import settings
 from django.core.exceptions import ValidationError
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect, render
+from django.urls import reverse
 from django.utils import translation
 from django.views.decorators.http import require_http_methods, require_safe
 
@@ -53,7 +54,7 @@ def handle_pin_step(request: HttpRequest) -> HttpResponse:
     try:
         phone = clean_phone(request.POST.get("phone", ""))
     except ValidationError:
-        return redirect("privacy-delete")
+        return redirect(reverse("privacy-delete", query=request.GET))
 
     typed_pin = request.POST.get("pin", "")
     try:

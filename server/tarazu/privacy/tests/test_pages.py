@@ -101,3 +101,9 @@ def test_shares_the_attempt_count_with_the_api(client):
 
 def test_pin_step_without_a_number_returns_to_the_start(client):
     assert client.get("/privacy/delete/confirm")["Location"] == "/privacy/delete"
+
+
+def test_return_to_the_start_keeps_the_language(client):
+    page = client.get("/privacy/delete/confirm?language=hi", follow=True).text
+
+    assert '<html lang="hi">' in page
