@@ -1,6 +1,6 @@
 import { selectToken } from '@app/redux';
 import { connectivityChanged } from '@app/redux/connectionSlice';
-import { refuse } from '@app/testing/createMockServer';
+import { neverReply, refuse } from '@app/testing/createMockServer';
 import {
   cancelledOrder,
   completedOrder,
@@ -8,20 +8,103 @@ import {
 } from '@app/testing/fixtures';
 import { startStore } from '@app/testing/startStore';
 
-import { api, OPEN_ORDERS_FILTER, refreshOrder, refreshOrders } from '.';
+import {
+  api,
+  OPEN_ORDERS_FILTER,
+  refreshCatalog,
+  refreshOrder,
+  refreshOrders,
+} from '.';
 import { startSynchronization } from './synchronize';
 
 const { getOrder, listOrders, listRates } = api.endpoints;
 
-async function synchronize(orders) {
+async function startSynchronizedStore(orders) {
   const runtime = await startStore({ data: { orders } });
   runtime.store.dispatch(startSynchronization('token-1'));
   await jest.advanceTimersByTimeAsync(100);
   return runtime;
 }
 
+function countRequests({ history }, url) {
+  return history.get.filter(request => request.url === url).length;
+}
+
+describe('the first refresh', () => {
+  test('fetches once when the socket authenticates in time', async () => {
+    const { store, server, sendLiveEvent } = await startStore({
+      isSocketDown: true,
+    });
+    store.dispatch(startSynchronization('token-1'));
+    await jest.advanceTimersByTimeAsync(900);
+
+    sendLiveEvent({ type: 'authenticated' });
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(countRequests(server, '/rates')).toBe(1);
+  });
+
+  test('starts after 1 s when the socket is down', async () => {
+    const { store, server } = await startStore({ isSocketDown: true });
+
+    store.dispatch(startSynchronization('token-1'));
+    await jest.advanceTimersByTimeAsync(1_010);
+
+    expect(countRequests(server, '/rates')).toBe(1);
+  });
+
+  test('is repeated when the socket authenticates late', async () => {
+    const { store, server, sendLiveEvent } = await startStore({
+      isSocketDown: true,
+    });
+    store.dispatch(startSynchronization('token-1'));
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    sendLiveEvent({ type: 'authenticated' });
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(countRequests(server, '/rates')).toBe(2);
+  });
+
+  test('starts after 1 s when an earlier request gets no response', async () => {
+    const { store, server } = await startStore();
+    server.onGet('/slots').reply(neverReply);
+    store.dispatch(api.endpoints.listSlots.initiate());
+
+    store.dispatch(startSynchronization('token-1'));
+    await jest.advanceTimersByTimeAsync(1_010);
+
+    expect(countRequests(server, '/rates')).toBe(1);
+  });
+
+  test('does not wait for the socket after a failed read', async () => {
+    const { store } = await startStore({ isSocketDown: true });
+    store.dispatch(connectivityChanged(false));
+    await store.dispatch(refreshCatalog());
+    store.dispatch(connectivityChanged(true));
+
+    store.dispatch(startSynchronization('token-1'));
+    await jest.advanceTimersByTimeAsync(10);
+
+    expect(listRates.select()(store.getState()).isSuccess).toBe(true);
+  });
+
+  test('is cancelled when synchronization stops first', async () => {
+    const { store, server } = await startStore({ isSocketDown: true });
+    const stopSynchronization = store.dispatch(startSynchronization('token-1'));
+
+    stopSynchronization();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(server.history.get).toEqual([]);
+  });
+});
+
 test('caches the details of orders that were never opened', async () => {
-  const { store } = await synchronize([pendingOrder, completedOrder]);
+  const { store } = await startSynchronizedStore([
+    pendingOrder,
+    completedOrder,
+  ]);
 
   expect(getOrder.select(completedOrder.id)(store.getState()).data).toEqual(
     completedOrder,
@@ -29,19 +112,18 @@ test('caches the details of orders that were never opened', async () => {
 });
 
 test("does not fetch a closed order's detail twice", async () => {
-  const { store, server } = await synchronize([cancelledOrder]);
+  const { store, server } = await startSynchronizedStore([cancelledOrder]);
 
   await store.dispatch(refreshOrders());
   await jest.advanceTimersByTimeAsync(100);
 
-  const requests = server.history.get.filter(
-    ({ url }) => url === `/orders/${cancelledOrder.id}`,
-  );
-  expect(requests).toHaveLength(1);
+  expect(countRequests(server, `/orders/${cancelledOrder.id}`)).toBe(1);
 });
 
 test('refetches an order that changed while no screen showed it', async () => {
-  const { store, data, sendLiveEvent } = await synchronize([pendingOrder]);
+  const { store, data, sendLiveEvent } = await startSynchronizedStore([
+    pendingOrder,
+  ]);
   data.orders = [{ ...pendingOrder, status: 'confirmed' }];
 
   sendLiveEvent({ type: 'order.changed', orderId: pendingOrder.id });
@@ -53,7 +135,9 @@ test('refetches an order that changed while no screen showed it', async () => {
 });
 
 test('catches up on missed events after reconnecting', async () => {
-  const { store, data, sendLiveEvent } = await synchronize([pendingOrder]);
+  const { store, data, sendLiveEvent } = await startSynchronizedStore([
+    pendingOrder,
+  ]);
   data.orders = [];
 
   sendLiveEvent({ type: 'authenticated' });
@@ -65,7 +149,9 @@ test('catches up on missed events after reconnecting', async () => {
 });
 
 test('refetches after an event that arrives during an older request', async () => {
-  const { store, server, data, sendLiveEvent } = await synchronize([]);
+  const { store, server, data, sendLiveEvent } = await startSynchronizedStore(
+    [],
+  );
   server.onGet('/rates').reply(() => {
     const reply = [200, data.rates];
     return new Promise(resolve => setTimeout(resolve, 1_000, reply));
@@ -81,7 +167,7 @@ test('refetches after an event that arrives during an older request', async () =
 });
 
 test('ends the session when the server closes the socket for a revoked token', async () => {
-  const { store, server, sockets } = await synchronize([]);
+  const { store, server, sockets } = await startSynchronizedStore([]);
   server.onGet('/me').reply(...refuse(401, 'not_authenticated'));
 
   sockets[0].onclose({ code: 4401 });
@@ -91,7 +177,7 @@ test('ends the session when the server closes the socket for a revoked token', a
 });
 
 test('a deletion request gets its response although the socket closes first', async () => {
-  const { store, server, sockets, data } = await synchronize([]);
+  const { store, server, sockets, data } = await startSynchronizedStore([]);
   server.onGet('/me').reply(...refuse(401, 'not_authenticated'));
   server
     .onPost('/me/deletion')
@@ -107,7 +193,9 @@ test('a deletion request gets its response although the socket closes first', as
 });
 
 test("clears a closed order's failed refresh after reconnecting", async () => {
-  const { store, sendLiveEvent } = await synchronize([completedOrder]);
+  const { store, sendLiveEvent } = await startSynchronizedStore([
+    completedOrder,
+  ]);
   store.dispatch(connectivityChanged(false));
   await store.dispatch(refreshOrder(completedOrder.id));
 

@@ -39,7 +39,7 @@ test('uses a native large title on iOS', async () => {
 
 test('refetches on returning to the foreground, with the socket down', async () => {
   AppState.addEventListener.mockClear();
-  const { data } = await renderApp();
+  const { data } = await renderApp({ isSocketDown: true });
   const setAppState = state =>
     act(() => {
       AppState.currentState = state;
@@ -51,7 +51,7 @@ test('refetches on returning to the foreground, with the socket down', async () 
   data.categories = [{ ...categories[0], name: 'Old paper' }];
 
   setAppState('active');
-  await advanceTime();
+  await advanceTime(1_100);
 
   expect(screen.getByText('Old paper')).toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ import { createPersistedStore, type PersistedStore } from '@app/redux/store';
 import type { DeviceServices } from '@app/services';
 
 import { createMockServer, getOrderPage } from './createMockServer';
+import { createMockSocket, sendSocketEvent } from './createMockSocket';
 import {
   createMemoryStorage,
   createTestServices,
@@ -35,6 +36,8 @@ export interface Scenario {
   now?: string;
   language?: Language;
   isConnected?: boolean;
+  /** Sockets never open, while HTTP requests are answered. */
+  isSocketDown?: boolean;
   /** Starts with `data` already in the cache. */
   isCached?: boolean;
   /** Slices to find in the device's storage. */
@@ -153,13 +156,7 @@ export function createTestRuntime(scenario: Scenario = {}): TestRuntime {
     services,
     httpClient,
     createSocket: () => {
-      const socket = {
-        send() {},
-        close() {},
-        onopen: null,
-        onmessage: null,
-        onclose: null,
-      };
+      const socket = createMockSocket(hasNetwork && !scenario.isSocketDown);
       sockets.push(socket);
       return socket;
     },
@@ -180,7 +177,6 @@ export function createTestRuntime(scenario: Scenario = {}): TestRuntime {
       hasNetwork = value;
       notifyConnectivity(value);
     },
-    sendLiveEvent: event =>
-      sockets.at(-1)?.onmessage?.({ data: JSON.stringify(event) }),
+    sendLiveEvent: event => sendSocketEvent(sockets.at(-1), event),
   };
 }
