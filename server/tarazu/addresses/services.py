@@ -10,10 +10,10 @@ from uuid import UUID
 from django.db import transaction
 
 from tarazu.accounts.models import User
+from tarazu.accounts.services import get_active_area
 from tarazu.addresses.models import Address
 from tarazu.addresses.signals import address_updated
-from tarazu.areas.models import Area
-from tarazu.common.errors import ErrorCode, FieldError, ServiceError
+from tarazu.common.errors import ErrorCode, ServiceError
 
 MAX_ADDRESS_COUNT = 20
 
@@ -31,7 +31,7 @@ class AddressFields(TypedDict):
 @transaction.atomic
 def create_address(*, user: User, fields: AddressFields) -> Address:
     """Save an address. A repeated request returns the identical address that it already saved."""
-    area = _get_active_area(fields["area_id"])
+    area = get_active_area(fields["area_id"])
     lock_user(user_id=user.id)
     if identical_address := user.addresses.filter(**fields).first():
         return identical_address
@@ -62,7 +62,7 @@ def update_address(*, user: User, address_id: UUID, fields: AddressFields) -> Ad
             raise ServiceError(
                 ErrorCode.ADDRESS_IN_USE, "areaId cannot change while an order is open."
             )
-        address.area = _get_active_area(fields["area_id"])
+        address.area = get_active_area(fields["area_id"])
 
     for name, value in changes.items():
         setattr(address, name, value)
@@ -95,16 +95,3 @@ def lock_user(*, user_id: UUID) -> User:
         return User.objects.select_for_update(no_key=True).get(id=user_id)
     except User.DoesNotExist:
         raise ServiceError(ErrorCode.NOT_AUTHENTICATED, "User has been erased.") from None
-
-
-def require_active_area(area: Area) -> None:
-    if not area.is_active:
-        raise ServiceError(ErrorCode.AREA_INACTIVE, f"Area {area.id} is not active.")
-
-
-def _get_active_area(area_id: UUID) -> Area:
-    area = Area.objects.filter(id=area_id).first()
-    if area is None:
-        raise FieldError("areaId", "does_not_exist")
-    require_active_area(area)
-    return area
