@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -9,17 +9,13 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect, render
 from django.template.loader import render_to_string
 from django.urls import URLPattern, path, reverse
-from django.utils import dateformat, timezone
+from django.utils import timezone
 from kombu.exceptions import OperationalError as BrokerError
 
 from tarazu.common.admin import PhoneRecordAdmin
 from tarazu.orders.models import OPEN_STATUSES
 from tarazu.privacy.models import DeletionRequest
 from tarazu.privacy.tasks import erase_user
-
-
-def format_date(moment: datetime | None) -> str:
-    return dateformat.format(timezone.localtime(moment), "j M Y")
 
 
 @admin.register(DeletionRequest)
@@ -48,12 +44,12 @@ class DeletionRequestAdmin(PhoneRecordAdmin):
         return request.user.has_perm("privacy.fulfil_deletionrequest")
 
     @admin.display(description="Requested on", ordering="deletion_requested_at")
-    def get_request_date(self, seller: DeletionRequest) -> str:
-        return format_date(seller.deletion_requested_at)
+    def get_request_date(self, seller: DeletionRequest) -> date:
+        return timezone.localdate(seller.deletion_requested_at)
 
     @admin.display(description="Due by", ordering="deletion_requested_at")
-    def get_due_date(self, seller: DeletionRequest) -> str:
-        return format_date(seller.deletion_due_at)
+    def get_due_date(self, seller: DeletionRequest) -> date:
+        return timezone.localdate(seller.deletion_due_at)
 
     @admin.display(description="Open pickups")
     def get_open_order_count(self, seller: Any) -> int:

@@ -41,8 +41,8 @@ class SlotAdmin(ModelAdmin):
             raise PermissionDenied
 
         # A posted form names its first day, since today may have changed since it was opened.
-        query = DayForm(request.POST if is_saving else request.GET)
-        first_day: date = query.cleaned_data["day"] if query.is_valid() else get_today()
+        day_form = DayForm(request.POST if is_saving else request.GET)
+        first_day: date = day_form.cleaned_data["day"] if day_form.is_valid() else get_today()
         slots = services.list_slots(first_day, PAGE_DURATION.days)
         form = CapacityForm(slots, request.POST if is_saving else None)
         if form.is_valid():
@@ -57,7 +57,6 @@ class SlotAdmin(ModelAdmin):
         context = {
             **self.admin_site.each_context(request),
             "title": "Slot capacity",
-            "opts": self.opts,
             "day_form": DayForm(initial={"day": first_day}),
             "first_day": first_day,
             "days": list_calendar_days(slots, form),
@@ -73,8 +72,10 @@ class SlotAdmin(ModelAdmin):
 def save_capacities(request: HttpRequest, form: CapacityForm) -> None:
     if capacities := form.get_changed_capacities():
         services.set_slot_capacities(capacities)
-        count = len(capacities)
-        messages.success(request, f"Saved the capacity of {count} slot{pluralize(count)}.")
+        slot_count = len(capacities)
+        messages.success(
+            request, f"Saved the capacity of {slot_count} slot{pluralize(slot_count)}."
+        )
     if day := form.cleaned_data["close"]:
         services.close_day(day)
         messages.success(request, f"{date_format(day, 'D, j M')} is closed to new bookings.")

@@ -5,11 +5,11 @@ from django.contrib import admin
 from django.db import models
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
-from django.template.defaultfilters import date as format_date
 from django.template.defaultfilters import pluralize
 from django.template.loader import render_to_string
 from django.urls import URLPattern, path
 from django.utils import timezone
+from django.utils.formats import date_format
 from django.utils.html import format_html
 from import_export.formats.base_formats import XLSX
 from unfold.decorators import action
@@ -101,7 +101,7 @@ class RateItemAdmin(SpreadWarningAdmin):
 
     @admin.display(description="Updated on", ordering="updated_at")
     def render_updated_on(self, item: RateItem) -> str:
-        day = format_date(timezone.localtime(item.updated_at), "j M Y")
+        day = date_format(timezone.localdate(item.updated_at))
         is_published = item.is_active and item.category.is_active
         if is_published and item.updated_at <= get_outdated_rate_cutoff():
             label = {"text": "Outdated", "variant": "warning"}

@@ -1,24 +1,4 @@
-/* Unfold ships only the Tailwind classes that it uses itself, so these pages have their own. */
-:root {
-  --catalog-surface: #fff;
-  --catalog-border: var(--color-base-200);
-  --catalog-heading: var(--color-font-important-light);
-  --catalog-warning-text: #7a4b00;
-  --catalog-warning-surface: #fdf0d5;
-  --catalog-error-text: #b3261e;
-  --catalog-error-surface: #fbe9e7;
-}
-
-:root.dark {
-  --catalog-surface: var(--color-base-900);
-  --catalog-border: var(--color-base-800);
-  --catalog-heading: var(--color-font-important-dark);
-  --catalog-warning-text: #f5c869;
-  --catalog-warning-surface: #3a2d10;
-  --catalog-error-text: #ffb4ab;
-  --catalog-error-surface: #40201d;
-}
-
+/* The catalog's pages. Colours are the variables of backoffice/site.css. */
 .category-name {
   display: inline-flex;
   align-items: center;
@@ -55,7 +35,7 @@ section.catalog-section {
 }
 
 .catalog-section h2 {
-  color: var(--catalog-heading);
+  color: var(--text);
   font-size: 17px;
   font-weight: 600;
 }
@@ -81,13 +61,13 @@ section.catalog-section {
 
 .rate-import-warning,
 .rate-table .large-change {
-  background: var(--catalog-warning-surface);
-  color: var(--catalog-warning-text);
+  background: var(--warning-surface);
+  color: var(--warning);
 }
 
 .rate-import-problems {
-  background: var(--catalog-error-surface);
-  color: var(--catalog-error-text);
+  background: var(--error-surface);
+  color: var(--error);
   overflow-wrap: anywhere;
 }
 
@@ -106,11 +86,11 @@ section.catalog-section {
 
 .rate-table {
   width: 100%;
-  border: 1px solid var(--catalog-border);
+  border: 1px solid var(--border);
   border-collapse: separate;
   border-radius: var(--border-radius, 6px);
   border-spacing: 0;
-  background: var(--catalog-surface);
+  background: var(--surface);
   overflow: hidden;
 }
 
@@ -122,7 +102,7 @@ section.catalog-section {
 }
 
 .rate-table td {
-  border-top: 1px solid var(--catalog-border);
+  border-top: 1px solid var(--border);
 }
 
 .rate-table td:first-child {
@@ -131,7 +111,7 @@ section.catalog-section {
 
 .rate-table th,
 .rate-table strong {
-  color: var(--catalog-heading);
+  color: var(--text);
   font-weight: 600;
 }
 

@@ -1,20 +1,8 @@
-/* Unfold ships only the Tailwind classes that it uses itself, so this page has its own. */
+/* The slot calendar. Colours are the variables of backoffice/site.css. */
 .capacity-page {
-  --surface: #fff;
-  --border: var(--color-base-200);
-  --heading: var(--color-font-important-light);
-  --accent: var(--color-primary-600);
-
   display: grid;
   grid-template-columns: minmax(0, 64rem);
   gap: 12px;
-}
-
-.dark .capacity-page {
-  --surface: var(--color-base-900);
-  --border: var(--color-base-700);
-  --heading: var(--color-font-important-dark);
-  --accent: var(--color-primary-400);
 }
 
 .capacity-days {
@@ -50,7 +38,7 @@
 
 .capacity-day h2 {
   flex: 0 0 10.5rem;
-  color: var(--heading);
+  color: var(--text);
   font-size: 15px;
   font-weight: 600;
 }
@@ -73,16 +61,16 @@
 .capacity-slots input {
   width: 100%;
   height: 44px;
-  border: 1px solid var(--border);
+  border: 1px solid var(--control-border);
   border-radius: var(--border-radius, 6px);
-  color: var(--heading);
+  color: var(--text);
   font-size: 16px;
   font-weight: 600;
   text-align: center;
 }
 
 .capacity-slots input:focus {
-  outline: 2px solid var(--accent);
+  outline: 2px solid var(--success);
 }
 
 .capacity-slots small {
@@ -90,7 +78,7 @@
 }
 
 .capacity-slots .has-bookings {
-  color: var(--accent);
+  color: var(--success);
   font-weight: 600;
 }
 

@@ -8,8 +8,8 @@
   {% csrf_token %}
   <h2 class="font-semibold text-lg text-important">Erase the data of {{ phone }}?</h2>
   <p>
-    Requested on {{ seller.deletion_requested_at|date:"j M Y" }}, and due by
-    {{ seller.deletion_due_at|date:"j M Y" }}.
+    Requested on {{ seller.deletion_requested_at|date }}, and due by
+    {{ seller.deletion_due_at|date }}.
   </p>
   <p>
     This erases the phone number, addresses, photos, notes, problem reports and SMS records.
