@@ -60,7 +60,7 @@ LINKS_BY_SECTION = {
 def build_sidebar(request: HttpRequest) -> list[dict[str, Any]]:
     """Return Unfold's SIDEBAR navigation, with the links that the user may open."""
     sections: list[dict[str, Any]] = []
-    all_items = []
+    all_items: list[dict[str, Any]] = []
     for title, links in LINKS_BY_SECTION.items():
         items = [
             {"title": link.title, "icon": link.icon, "link": reverse(f"admin:{link.url_name}")}
@@ -74,8 +74,6 @@ def build_sidebar(request: HttpRequest) -> list[dict[str, Any]]:
     # Unfold would highlight both Orders and Pickup sheet, whose URLs share a prefix.
     matching_urls = [item["link"] for item in all_items if request.path.startswith(item["link"])]
     active_url = max(matching_urls, key=len, default=None)
-    for section in sections:
-        section["items"] = [
-            item | {"active": item["link"] == active_url} for item in section["items"]
-        ]
+    for item in all_items:
+        item["active"] = item["link"] == active_url
     return sections

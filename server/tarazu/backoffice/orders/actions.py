@@ -11,7 +11,7 @@ from django.shortcuts import redirect
 from django.utils import timezone
 
 from tarazu.backoffice.formatting import format_quantity, format_slot
-from tarazu.backoffice.orders.detail import OrderActionView
+from tarazu.backoffice.orders.action_base import OrderActionView
 from tarazu.backoffice.orders.forms import (
     CancelForm,
     CollectorForm,

@@ -1,6 +1,6 @@
 from django.http import HttpResponse
 
-from tarazu.backoffice.orders.detail import OrderActionView
+from tarazu.backoffice.orders.action_base import OrderActionView
 from tarazu.backoffice.orders.receipt_forms import ReceiptForm
 from tarazu.common.money import format_inr
 from tarazu.orders.models import OrderStatus, PaymentMethod
