@@ -17,3 +17,7 @@ def post_action(client, order, action, **data):
 
 def list_queue(client, **filters):
     return client.get(QUEUE_URL, filters).context["orders"]
+
+
+def list_rows(client, url, **filters):
+    return list(client.get(url, filters).context["cl"].result_list)

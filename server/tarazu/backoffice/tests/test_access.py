@@ -86,7 +86,7 @@ def test_lockout_ends_after_15_minutes(sign_in, lockout, clock):
     assert is_signed_in(sign_in())
 
 
-def test_lockout_spares_another_address_behind_the_proxy(sign_in, lockout):
+def test_lockout_does_not_apply_to_another_address_behind_the_proxy(sign_in, lockout):
     assert is_signed_in(sign_in(forwarded_for="203.0.113.2"))
 
 

@@ -1,6 +1,7 @@
 from django.utils import timezone
 
 from tarazu.areas.tests.helpers import create_staff_client
+from tarazu.backoffice.tests.helpers import list_rows
 from tarazu.orders.tests.factories import ProblemReportFactory
 
 LIST_URL = "/admin/orders/problemreport/"
@@ -10,9 +11,7 @@ def test_open_reports_come_first(operator_client):
     resolved_report = ProblemReportFactory(resolved_at=timezone.now())
     open_report = ProblemReportFactory()
 
-    reports = operator_client.get(LIST_URL).context["cl"].result_list
-
-    assert list(reports) == [open_report, resolved_report]
+    assert list_rows(operator_client, LIST_URL) == [open_report, resolved_report]
 
 
 def test_resolving_records_the_operator_and_note(operator_client, operator):

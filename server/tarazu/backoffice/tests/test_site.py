@@ -6,8 +6,7 @@ from django.utils import timezone
 from tarazu.accounts.tests.factories import SellerFactory, StaffFactory
 from tarazu.areas.tests.factories import AreaFactory
 from tarazu.backoffice.tests.helpers import QUEUE_URL
-from tarazu.catalog.models import RateChange
-from tarazu.catalog.tests.factories import RateItemFactory
+from tarazu.catalog.tests.factories import RateChangeFactory
 from tarazu.common.tests.helpers import count_queries
 from tarazu.notifications.tests.factories import SmsMessageFactory
 from tarazu.orders.tests import factories
@@ -29,7 +28,7 @@ def add_rows_to_every_list():
     ):
         factories.OrderItemFactory(order=order)
         factories.OrderPhotoFactory(order=order)
-    RateChange.objects.create(item=RateItemFactory(), unit="kg", rate_inr=9, author=StaffFactory())
+    RateChangeFactory(author=StaffFactory())
     SellerFactory(area=AreaFactory(), deletion_requested_at=timezone.now())
     SmsMessageFactory()
 

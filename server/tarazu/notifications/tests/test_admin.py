@@ -11,11 +11,11 @@ pytestmark = pytest.mark.django_db
 def test_list_query_count_is_constant(admin_client):
     url = reverse("admin:notifications_smsmessage_changelist")
     SmsMessageFactory()
-    count_for_one_row = count_queries(admin_client, url)
+    expected_query_count = count_queries(admin_client, url)
 
     SmsMessageFactory.create_batch(49)
 
-    assert count_queries(admin_client, url) == count_for_one_row
+    assert count_queries(admin_client, url) == expected_query_count
 
 
 def test_pin_message_shows_its_text_without_the_pin(admin_client):

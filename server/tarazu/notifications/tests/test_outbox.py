@@ -15,7 +15,7 @@ from tarazu.notifications.tests.fakes import RecordingSmsSender
 pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("clock")]
 
 
-def break_gateway():
+def patch_gateway_failure():
     return mock.patch.object(RecordingSmsSender, "send", side_effect=SmsDeliveryError("HTTP 503"))
 
 
@@ -62,7 +62,7 @@ def test_retries_back_off(clock):
     SmsMessageFactory()
     attempt_counts = []
 
-    with break_gateway() as send:
+    with patch_gateway_failure() as send:
         for _ in range(8):
             sweep_outbox()
             attempt_counts.append(send.call_count)
@@ -73,7 +73,7 @@ def test_retries_back_off(clock):
 
 def test_message_is_sent_when_the_gateway_recovers(clock, sent_sms):
     SmsMessageFactory()
-    with break_gateway():
+    with patch_gateway_failure():
         sweep_outbox()
     clock.shift(timedelta(seconds=10))
 
@@ -84,7 +84,7 @@ def test_message_is_sent_when_the_gateway_recovers(clock, sent_sms):
 
 def test_message_fails_with_its_cause_when_it_expires(clock):
     SmsMessageFactory()
-    with break_gateway():
+    with patch_gateway_failure():
         sweep_outbox()
     clock.shift(timedelta(hours=6))
 

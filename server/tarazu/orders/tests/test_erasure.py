@@ -86,7 +86,7 @@ def test_erasure_resumes_after_a_store_outage(
     assert list_storage_keys(bucket) == []
 
 
-def test_erasure_leaves_other_sellers_alone(seller):
+def test_erasure_does_not_change_other_sellers_orders(seller):
     OrderPhoto.objects.create(order=OrderFactory(notes="Call first"), width=1, height=1)
     expected_row = Order.objects.values().get()
 

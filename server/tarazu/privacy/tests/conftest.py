@@ -1,28 +1,13 @@
-from io import BytesIO
-
 import pytest
 from django.contrib.admin.models import CHANGE, LogEntry
-from PIL import Image
 
 from tarazu.accounts.tests.factories import SellerFactory, StaffFactory
 from tarazu.accounts.tests.helpers import PHONE, request_code
 from tarazu.accounts.tokens import issue_token
 from tarazu.addresses.tests.factories import AddressFactory
 from tarazu.notifications.tests.factories import SmsMessageFactory
-from tarazu.orders.services.drafts import upload_photo
 from tarazu.orders.tests import factories as order_factories
-
-
-def store_photo(user, order=None):
-    upload = BytesIO()
-    Image.new("RGB", (40, 30)).save(upload, "JPEG")
-    upload.seek(0)
-    draft = order_factories.OrderDraftFactory(user=user)
-    photo = upload_photo(user=user, draft_id=draft.id, upload=upload)
-    if order:
-        photo.draft, photo.order = None, order
-        photo.save()
-    return photo
+from tarazu.privacy.tests.helpers import store_photo
 
 
 @pytest.fixture

@@ -15,7 +15,7 @@ from tarazu.orders.tests.factories import OrderFactory
 from tarazu.privacy.models import DeletionRequest
 from tarazu.privacy.services import erase_user, request_deletion, withdraw_deletion
 from tarazu.privacy.tasks import erase_overdue_users
-from tarazu.privacy.tests.conftest import store_photo
+from tarazu.privacy.tests.helpers import store_photo
 from tarazu.slots.models import Slot
 
 
