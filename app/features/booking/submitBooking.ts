@@ -3,6 +3,7 @@ import { addListener } from '@reduxjs/toolkit';
 import {
   api,
   type BookingRequest,
+  refreshAddresses,
   refreshCatalog,
   type RequestError,
   toRequestError,
@@ -67,12 +68,7 @@ function revalidateDraft(error: RequestError): SubmitThunk {
   return async (dispatch, getState) => {
     await Promise.all([
       dispatch(refreshCatalog()),
-      dispatch(
-        api.endpoints.listAddresses.initiate(undefined, {
-          forceRefetch: true,
-          subscribe: false,
-        }),
-      ),
+      dispatch(refreshAddresses()),
     ]);
     return findBlocker(getState()) ?? { status: 'failed', error };
   };

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import {
   type Address,
+  refreshAddresses,
   toRequestError,
   useDeleteAddressMutation,
-  useLazyListAddressesQuery,
 } from '@app/api';
 import { RequestErrorBanner } from '@app/components/Banner';
 import { Dialog } from '@app/components/Dialog';
 import { ListSection } from '@app/components/ListSection';
 import { useToast } from '@app/components/Toast';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
+import { useAppDispatch } from '@app/redux';
 
 import { AddressSummary } from './AddressSummary';
 
@@ -24,18 +25,18 @@ interface Props {
 export function DeleteAddressDialog({ address, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const showToast = useToast();
   const [deleteAddress, { isLoading, error }] = useDeleteAddressMutation();
-  const [fetchAddresses] = useLazyListAddressesQuery();
   const isInUse = toRequestError(error).code === 'address_in_use';
   useAnnouncement(isInUse ? t('errors.address_in_use') : undefined);
 
   async function confirmDeletion(): Promise<void> {
     const result = await deleteAddress(address.id);
-    // Another device deleted it, or an earlier try did and its response was lost.
+    // Another device deleted it, or an earlier request did and its response was lost.
     const isAlreadyDeleted = toRequestError(result.error).code === 'not_found';
     if (isAlreadyDeleted) {
-      fetchAddresses();
+      dispatch(refreshAddresses());
     }
     if (!result.error || isAlreadyDeleted) {
       showToast(t('addresses.deletion.done'));
