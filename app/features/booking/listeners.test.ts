@@ -4,6 +4,7 @@ import { seller } from '@app/testing/fixtures';
 
 import { EMPTY_DRAFT } from './draft';
 import { addPhotos } from './photoThunks';
+import { clearSubmittedDraft } from './submitBooking';
 import { completeDraft, createDraftPhotos } from './testing/fixtures';
 import { getDraft, listUploads, startBookingStore } from './testing/helpers';
 
@@ -87,6 +88,16 @@ test('a photo whose compression ends after sign-out is deleted', async () => {
 
   expect(getDraft(app).photos).toEqual([]);
   expect(app.deletePhoto).toHaveBeenCalledWith('photo-1.jpg');
+});
+
+test('a submitted draft is removed from storage before any timer runs', async () => {
+  const app = await startWithDraft();
+
+  app.dispatch(clearSubmittedDraft(completeDraft.serverDraftId));
+
+  expect(app.storage.values.get('persist:booking')).not.toContain(
+    completeDraft.serverDraftId,
+  );
 });
 
 test('a corrupt stored draft starts as an empty one', async () => {
