@@ -40,7 +40,7 @@ export function BookingForm({ onOpenOrder }: Props): ReactElement {
   }>();
   const { scrollRef, formRef, registerSection, scrollToSection } =
     useSectionScroll();
-  const { isSubmitting, lastResult, submit, cancel } =
+  const { isSubmitting, lastResult, submit, cancel, clearLastResult } =
     useSubmitBooking(handleResult);
 
   function handleResult(result: SubmitResult): void {
@@ -70,6 +70,7 @@ export function BookingForm({ onOpenOrder }: Props): ReactElement {
   function discardDraft(): void {
     closeModal();
     setIsValidated(false);
+    clearLastResult();
     dispatch(draftCleared());
     scrollToSection('items');
   }

@@ -18,6 +18,7 @@ interface Submission {
   submit: () => void;
   /** Stops waiting for uploads. Leaving the screen does the same, so nothing is sent unseen. */
   cancel: () => void;
+  clearLastResult: () => void;
 }
 
 /** Calls `onResult` unless the submission was cancelled or the screen was closed. */
@@ -70,5 +71,11 @@ export function useSubmitBooking(
     }
   }
 
-  return { isSubmitting, lastResult, submit, cancel: endSubmission };
+  return {
+    isSubmitting,
+    lastResult,
+    submit,
+    cancel: endSubmission,
+    clearLastResult: () => setLastResult(undefined),
+  };
 }

@@ -255,3 +255,16 @@ test('Submit after a timeout repeats the same request', async () => {
   expect(secondRequest).toEqual(firstRequest);
   expect(getOrderHeading()).toBeVisible();
 });
+
+test('discarding the draft removes the error of its last Submit', async () => {
+  const app = await renderBooking({
+    draft: completeDraft,
+    configureFirstReplies: server => server.onPost('/orders').timeoutOnce(),
+  });
+  await pressButton(app, 'Submit');
+
+  await pressButton(app, 'Discard booking');
+  await pressButton(app, 'Discard');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
