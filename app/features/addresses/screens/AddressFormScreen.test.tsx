@@ -147,6 +147,18 @@ describe('an edit', () => {
     ).toBeOnTheScreen();
   });
 
+  test('shows a skeleton while a failed load is retried', async () => {
+    const app = await renderApp({
+      ...createEditScenario(homeAddress),
+      configureServer: server => server.onGet('/addresses').networkError(),
+    });
+    app.server.onGet('/addresses').reply(neverReply);
+
+    await pressButton(app, 'Try again');
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
+
   test('of a deleted address says so', async () => {
     await renderForm({
       ...createEditScenario(homeAddress),

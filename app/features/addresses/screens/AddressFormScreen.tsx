@@ -16,7 +16,12 @@ export function AddressFormScreen({
 }: ScreenProps<'AddressForm'>): ReactElement {
   const { addressId, isForBooking } = route.params ?? {};
   const { t } = useTranslation();
-  const { data: addresses, error, refetch } = useListAddressesQuery();
+  const {
+    data: addresses,
+    error,
+    isFetching,
+    refetch,
+  } = useListAddressesQuery();
   const address = addresses?.find(({ id }) => id === addressId);
   const header = {
     title: addressId
@@ -41,23 +46,30 @@ export function AddressFormScreen({
       <AddressForm header={header} address={address} onSaved={closeForm} />
     );
   }
+  if (!addresses) {
+    return (
+      <ScreenLayout header={header}>
+        {error && !isFetching ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonList rowCount={4} />
+        )}
+      </ScreenLayout>
+    );
+  }
   return (
     <ScreenLayout header={header}>
-      {!addresses && !error && <SkeletonList rowCount={4} />}
-      {!addresses && error && <ErrorState error={error} onRetry={refetch} />}
-      {addresses && (
-        <EmptyState
-          illustration={
-            <IconIllustration icon="map-marker-off-outline" tone="warning" />
-          }
-          title={t('addresses.form.deletedTitle')}
-          message={t('addresses.form.deletedMessage')}
-          action={{
-            label: t('common.back'),
-            onPress: () => navigation.goBack(),
-          }}
-        />
-      )}
+      <EmptyState
+        illustration={
+          <IconIllustration icon="map-marker-off-outline" tone="warning" />
+        }
+        title={t('addresses.form.deletedTitle')}
+        message={t('addresses.form.deletedMessage')}
+        action={{
+          label: t('common.back'),
+          onPress: () => navigation.goBack(),
+        }}
+      />
     </ScreenLayout>
   );
 }

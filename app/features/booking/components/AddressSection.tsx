@@ -27,7 +27,12 @@ export function AddressSection({ isValidated }: SectionProps): ReactElement {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const { formatLabel, formatLine } = useAddressFormats();
-  const { data: addresses, error, refetch } = useListAddressesQuery();
+  const {
+    data: addresses,
+    error,
+    isFetching,
+    refetch,
+  } = useListAddressesQuery();
   const areas = useAppSelector(selectAreas);
   const selectedId = useAppSelector(state => selectAddress(state)?.id);
   const addressError = useAppSelector(selectAddressError);
@@ -42,7 +47,7 @@ export function AddressSection({ isValidated }: SectionProps): ReactElement {
 
   function renderContent(): ReactElement {
     if (!addresses) {
-      return error ? (
+      return error && !isFetching ? (
         <RequestErrorBanner error={error} onRetry={refetch} />
       ) : (
         <SkeletonList rowCount={1} />

@@ -23,14 +23,19 @@ function CategoryPicker({ isValidated }: SectionProps): ReactElement {
   const dispatch = useAppDispatch();
   const getName = useLocalizedName();
   const getRateRange = useRateRange();
-  const { data: categories, error, refetch } = useListCategoriesQuery();
+  const {
+    data: categories,
+    error,
+    isFetching,
+    refetch,
+  } = useListCategoriesQuery();
   const selectedIds = useAppSelector(
     state => state.booking.items.map(item => item.categoryId),
     shallowEqual,
   );
 
   if (!categories) {
-    return error ? (
+    return error && !isFetching ? (
       <RequestErrorBanner error={error} onRetry={refetch} />
     ) : (
       <SkeletonList rowCount={2} />

@@ -64,7 +64,7 @@ describe('categories', () => {
     expect(getChip('Paper')).toBeVisible();
   });
 
-  test('a skeleton stands in while they load', async () => {
+  test('a skeleton is shown while they load', async () => {
     await renderBooking({
       configureServer: server => server.onGet('/categories').reply(neverReply),
     });
@@ -186,6 +186,21 @@ describe('notes', () => {
     );
   });
 });
+
+test.each(['/categories', '/addresses'])(
+  'a retry of %s shows a skeleton instead of the error',
+  async url => {
+    const app = await renderBooking({
+      configureServer: server =>
+        server.onGet(url).reply(...refuse(500, 'internal_error')),
+    });
+    app.server.onGet(url).reply(neverReply);
+
+    await pressButton(app, /Try again/);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  },
+);
 
 describe('draft', () => {
   test('it survives the app being killed while the camera is open', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { refuse } from '@app/testing/createMockServer';
+import { neverReply, refuse } from '@app/testing/createMockServer';
 import {
   completedOrder,
   createSlots,
@@ -72,17 +72,28 @@ test('works offline from the cache, with no slot', async () => {
   expect(getDraft(app)).toMatchObject({ slot: null, slotProposal: null });
 });
 
-test('an order that fails to load can be retried', async () => {
-  const orderUrl = /^\/orders\/[^/]+$/;
-  const app = await renderBookAgain({
-    configureServer: server =>
-      server.onGet(orderUrl).reply(...refuse(500, 'internal_error')),
+describe('an order that fails to load', () => {
+  async function retryWithReply(reply) {
+    const orderUrl = /^\/orders\/[^/]+$/;
+    const app = await renderBookAgain({
+      configureServer: server =>
+        server.onGet(orderUrl).reply(...refuse(500, 'internal_error')),
+    });
+    app.server.onGet(orderUrl).reply(reply);
+    await pressButton(app, 'Try again');
+  }
+
+  test('can be retried', async () => {
+    await retryWithReply(() => [200, completedOrder]);
+
+    expect(screen.getByRole('checkbox', { name: 'Paper' })).toBeChecked();
   });
-  app.server.onGet(orderUrl).reply(200, completedOrder);
 
-  await pressButton(app, 'Try again');
+  test('shows a skeleton during the retry', async () => {
+    await retryWithReply(neverReply);
 
-  expect(screen.getByRole('checkbox', { name: 'Paper' })).toBeChecked();
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
 });
 
 describe('with an unsent draft', () => {
