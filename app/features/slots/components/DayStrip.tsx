@@ -11,8 +11,22 @@ import { useDateFormats } from '@app/i18n';
 import { useServices } from '@app/services';
 import { createStylesHook, radii, spacing } from '@app/theme';
 
-// Seven days fit at 320 dp. With larger text the strip scrolls.
-const MIN_DAY_WIDTH = 37;
+const DAY_COUNT = 7;
+// Below `sizes.touchTarget`, so that seven days fit at 320 dp.
+const MIN_DAY_WIDTH = 44;
+const MIN_LABEL_WIDTH = 37;
+// Borders in the sheet's color separate the days, so the gaps are touchable too.
+const BORDER_WIDTH = spacing.xxs;
+
+/** The days align with the sheet's content. If they are too wide, they use its margins, and then scroll. */
+function useDayWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(
+    (width - 2 * (spacing.lg - BORDER_WIDTH)) / DAY_COUNT,
+    MIN_LABEL_WIDTH * fontScale + 2 * BORDER_WIDTH,
+    MIN_DAY_WIDTH,
+  );
+}
 
 interface DayProps {
   date: string;
@@ -31,7 +45,7 @@ function Day({
   const styles = useStyles();
   const { haptics } = useServices();
   const { formatWithTemplate } = useDateFormats();
-  const { fontScale } = useWindowDimensions();
+  const minWidth = useDayWidth();
   const isToday = useToday() === date;
   const day = formatWithTemplate(date, t('slots.dayTemplate'));
   const weekday = isToday ? t('time.today') : formatWithTemplate(date, 'ddd');
@@ -48,18 +62,13 @@ function Day({
       }}
       style={[
         styles.day,
-        { minWidth: MIN_DAY_WIDTH * fontScale },
+        { minWidth },
         !hasFreeSlot && styles.unavailableDay,
         isSelected && styles.selectedDay,
       ]}
       testID={`slot-day-${date}`}
     >
-      <Text
-        variant="caption"
-        color={color}
-        align="center"
-        style={styles.weekday}
-      >
+      <Text variant="caption" color={color} align="center">
         {weekday}
       </Text>
       <Text variant="sectionTitle" color={color} align="center">
@@ -89,6 +98,7 @@ export function DayStrip({
       role="radiogroup"
       aria-label={t('slots.days')}
       showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
       contentContainerStyle={styles.strip}
     >
       {dates.map(date => (
@@ -107,14 +117,19 @@ export function DayStrip({
 }
 
 const useStyles = createStylesHook(colors => ({
-  strip: { flexGrow: 1, gap: spacing.xs },
-  day: {
+  scrollView: { marginHorizontal: -spacing.lg, marginVertical: -BORDER_WIDTH },
+  strip: {
     flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
+  day: {
     paddingVertical: spacing.sm,
-    borderRadius: radii.small,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.background,
+    borderRadius: radii.small + BORDER_WIDTH,
     backgroundColor: colors.surface,
   },
   unavailableDay: { backgroundColor: colors.background },
   selectedDay: { backgroundColor: colors.primary },
-  weekday: { minWidth: MIN_DAY_WIDTH },
 }));

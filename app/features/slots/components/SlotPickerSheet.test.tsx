@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
 
 import { neverReply } from '@app/testing/createMockServer';
@@ -40,6 +40,14 @@ test('shows 7 days, and the 5 slots of the first', async () => {
 
   expect(screen.getAllByRole('radio', { name: /January/ })).toHaveLength(7);
   expect(screen.getAllByRole('radio', { name: /[ap]m/ })).toHaveLength(5);
+});
+
+test('a day is 44 dp wide on a 320 dp screen', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 320 } });
+
+  await renderPicker();
+
+  expect(getRadio('Monday, 11 January')).toHaveStyle({ minWidth: 44 });
 });
 
 test('chooses the selected slot of another day', async () => {
