@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, ButtonRow } from '@app/components/Button';
+import { Backdrop, Overlay } from '@app/components/Overlay';
 import { Text } from '@app/components/Text';
 import { createStylesHook, radii, sizes, spacing } from '@app/theme';
 
@@ -36,7 +36,6 @@ export function Dialog({
 }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const isBusy = confirm?.isBusy ?? false;
 
   function dismissUnlessBusy(): void {
@@ -46,22 +45,9 @@ export function Dialog({
   }
 
   return (
-    <Modal
-      aria-label={title}
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={dismissUnlessBusy}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={dismissUnlessBusy}
-          style={StyleSheet.absoluteFill}
-        />
+    <Overlay isVisible={isVisible} label={title} onDismiss={dismissUnlessBusy}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Backdrop onPress={dismissUnlessBusy} />
         <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -95,17 +81,16 @@ export function Dialog({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  backdrop: {
+  container: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    backgroundColor: colors.scrim,
   },
   dialog: {
     flexShrink: 1,

@@ -1,18 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import {
-  Modal,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@app/components/Button';
+import { Backdrop, Overlay } from '@app/components/Overlay';
 import { Footer } from '@app/components/ScreenLayout';
 import { Text } from '@app/components/Text';
 import { createStylesHook, radii, spacing } from '@app/theme';
@@ -41,26 +35,12 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
   const [footerHeight, setFooterHeight] = useState(0);
   const coveredHeight = footer ? footerHeight : insets.bottom;
   return (
-    <Modal
-      aria-label={title}
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onDismiss}
-    >
-      <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
+    <Overlay isVisible={isVisible} label={title} onDismiss={onDismiss}>
+      <GestureHandlerRootView style={styles.container}>
+        <Backdrop onPress={onDismiss} />
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -92,7 +72,7 @@ export function Sheet({
           <Footer onHeightChange={setFooterHeight}>{footer}</Footer>
         ) : null}
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -106,11 +86,7 @@ function Handle(): ReactElement {
 }
 
 const useStyles = createStylesHook(colors => ({
-  backdrop: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    backgroundColor: colors.scrim,
-  },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     borderWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: 0,
