@@ -1,2 +1,3 @@
 export { Banner } from './Banner';
+export { OutdatedBanner } from './OutdatedBanner';
 export { RequestErrorBanner } from './RequestErrorBanner';

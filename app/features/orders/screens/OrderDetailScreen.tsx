@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetOrderQuery } from '@app/api';
+import { OutdatedBanner } from '@app/components/Banner';
 import { Button } from '@app/components/Button';
 import { ErrorState } from '@app/components/EmptyState';
 import { ScreenLayout } from '@app/components/ScreenLayout';
@@ -12,7 +13,6 @@ import { BookingSuccess } from '../components/BookingSuccess';
 import { OpenOrderActions } from '../components/OpenOrderActions';
 import { OrderSections } from '../components/OrderSections';
 import { OrderSkeleton } from '../components/OrderSkeleton';
-import { OutdatedOrdersBanner } from '../components/OutdatedOrdersBanner';
 import { ShareReceiptButton } from '../components/ShareReceiptButton';
 import { isOpenStatus } from '../orderRules';
 
@@ -72,7 +72,11 @@ export function OrderDetailScreen({
       }
     >
       {isNewBooking && isUnchangedSinceBooking && <BookingSuccess />}
-      <OutdatedOrdersBanner hasReadFailed={isError} onRetry={refetch} />
+      <OutdatedBanner
+        subject="orders"
+        hasReadFailed={isError}
+        onRetry={refetch}
+      />
       <OrderSections order={order} />
     </ScreenLayout>
   );

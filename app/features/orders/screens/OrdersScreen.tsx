@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { type OrderStatus, refreshOrders } from '@app/api';
+import { OutdatedBanner } from '@app/components/Banner';
 import { EmptyState, ErrorState } from '@app/components/EmptyState';
 import { ScrapIllustration } from '@app/components/Illustration';
 import { ListHeader } from '@app/components/ListSection';
@@ -16,7 +17,6 @@ import { sizes, spacing } from '@app/theme';
 
 import { NextPageRow } from '../components/NextPageRow';
 import { OrderListRow } from '../components/OrderListRow';
-import { OutdatedOrdersBanner } from '../components/OutdatedOrdersBanner';
 import { SummaryTiles } from '../components/SummaryTiles';
 import { useOrderList } from '../hooks/useOrderList';
 import type { OrderListItem } from '../orderList';
@@ -65,7 +65,8 @@ export function OrdersScreen({
       >
         <LargeTitle title={title} />
         {(isComplete || items.length > 0) && (
-          <OutdatedOrdersBanner
+          <OutdatedBanner
+            subject="orders"
             hasReadFailed={error !== undefined}
             onRetry={refetch}
           />
