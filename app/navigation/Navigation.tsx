@@ -8,6 +8,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { api } from '@app/api';
 import { CrashScreen } from '@app/components/CrashScreen';
+import { useSaveLanguage } from '@app/hooks/useSaveLanguage';
 import { useSynchronization } from '@app/hooks/useSynchronization';
 import { useAppDispatch } from '@app/redux';
 import { useServices } from '@app/services';
@@ -24,6 +25,7 @@ export function Navigation({
   const theme = useTheme();
   const dispatch = useAppDispatch();
   useSynchronization();
+  useSaveLanguage();
   useEffect(() => system.hideSplashScreen(), [system]);
 
   return (
