@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expect, getSlotTime, test as baseTest } from './support';
 import { BookingForm } from './support/BookingForm';
+import { openOnlyOrder } from './support/orders';
 import { signIn } from './support/signIn';
 
 const MAX_BOOK_AGAIN_TAPS = 5;
@@ -118,7 +119,7 @@ test.describe('with a saved address', () => {
     await expect(form.getPendingStatus()).toBeVisible();
   });
 
-  test('a failed upload is retried 3 times, and then by hand', async ({
+  test('a failed upload is retried 3 times, and then manually', async ({
     form,
     page,
   }) => {
@@ -217,8 +218,7 @@ test('Book again takes at most 5 taps from Order detail to a submitted order', a
   await server.confirmOrder(pastOrder);
   await server.completeOrder(pastOrder);
   await device.launchAppAs(seller);
-  await page.getByRole('button', { name: /^My orders/ }).click();
-  await page.getByTestId('order-row').click();
+  await openOnlyOrder(page);
   const taps = await page.evaluateHandle(() => {
     const counter = { count: 0 };
     window.addEventListener('pointerdown', () => (counter.count += 1), true);

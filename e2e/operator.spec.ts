@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import logins from '../server/dev/seed/logins.json';
 import { expect, test as baseTest } from './support';
+import { getOrderStatus, openOnlyOrder } from './support/orders';
 
 const test = baseTest.extend<{ site: Page }>({
   /** The operator site, signed in, in a desktop window beside the seller's phone. */
@@ -32,10 +33,9 @@ function clickButton(site: Page, name: string): Promise<void> {
 test("An operator's day", async ({ device, page, seller, site }) => {
   test.slow();
   const order = await seller.createOrder();
-  const sellerStatus = page.getByRole('status', { name: /^Status/ });
+  const sellerStatus = getOrderStatus(page);
   await device.launchAppAs(seller);
-  await page.getByRole('button', { name: /^My orders/ }).click();
-  await page.getByTestId('order-row').click();
+  await openOnlyOrder(page);
   await expect(sellerStatus).toHaveAccessibleName('Status: Pending');
 
   await test.step('import rates', async () => {

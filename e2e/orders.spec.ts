@@ -2,23 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { expect, getSlotTime, test } from './support';
 import { waitForStoredCache } from './support/cache';
+import { getOrderStatus, openOnlyOrder } from './support/orders';
 
 const RECEIPT_LINES = [
   { itemName: 'Newspaper', quantity: 22.5, rateInr: 14 },
   { itemName: 'Laptop', quantity: 2, rateInr: 300 },
 ];
 
-async function openOnlyOrder(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /^My orders/ }).click();
-  await page.getByTestId('order-row').click();
-}
-
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
-}
-
-function getStatus(page: Page) {
-  return page.getByRole('status', { name: /^Status/ });
 }
 
 function getVisibleText(page: Page, text: string) {
@@ -53,7 +45,7 @@ test('8. Reschedule', async ({ device, page, seller, server }) => {
   await page.getByTestId('slot-time-15:00').click();
   await page.getByTestId('slot-choose').click();
 
-  await expect(getStatus(page)).toHaveAccessibleName('Status: Pending');
+  await expect(getOrderStatus(page)).toHaveAccessibleName('Status: Pending');
   await expect(getVisibleText(page, '3 – 5 pm')).toBeVisible();
   const savedOrder = await seller.getOrder(order.id);
   expect(Date.parse(savedOrder.slotStart)).toBe(Date.parse(slotStart));
@@ -90,11 +82,11 @@ test('a confirmation appears on the open order', async ({
   const order = await seller.createOrder();
   await device.launchAppAs(seller);
   await openOnlyOrder(page);
-  await expect(getStatus(page)).toHaveAccessibleName('Status: Pending');
+  await expect(getOrderStatus(page)).toHaveAccessibleName('Status: Pending');
 
   await server.confirmOrder(order, { quotedInr: 310 });
 
-  await expect(getStatus(page)).toHaveAccessibleName('Status: Confirmed');
+  await expect(getOrderStatus(page)).toHaveAccessibleName('Status: Confirmed');
   await expect(getVisibleText(page, '₹310')).toBeVisible();
 });
 

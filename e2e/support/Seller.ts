@@ -9,20 +9,9 @@ import { getSlotTime, type SlotTime } from './slots';
 
 const PHOTO_PATH = `${__dirname}/newspapers.jpg`;
 
-interface AddressOptions {
-  label?: string;
-  line1?: string;
-  landmark?: string;
-  pincode?: string;
-}
-
 interface OrderOptions {
-  /** Defaults to a new address. */
-  address?: Address;
   /** Defaults to 11:00 tomorrow. */
   slot?: SlotTime;
-  categoryName?: string;
-  estWeightKg?: number;
   notes?: string;
 }
 
@@ -62,22 +51,18 @@ export class Seller {
     });
   }
 
-  createAddress(options: AddressOptions = {}): Promise<Address> {
+  createAddress(): Promise<Address> {
     return this.post('/addresses', {
       label: 'Home',
       line1: '42, 5th Cross',
       pincode: '560038',
       areaId: this.session.user.areaId,
-      ...options,
     });
   }
 
-  /** Books a pending order with one photo. */
+  /** Books 20 kg of paper with one photo, at a new address. */
   async createOrder({
-    address,
     slot = getSlotTime(1, 11),
-    categoryName = 'Paper',
-    estWeightKg = 20,
     notes,
   }: OrderOptions = {}): Promise<Order> {
     const categories = await this.get<Category[]>('/categories');
@@ -86,9 +71,9 @@ export class Seller {
       draftId: draft.id,
       photoIds: [await this.uploadPhoto(draft.id)],
       items: [
-        { categoryId: findByName(categories, categoryName).id, estWeightKg },
+        { categoryId: findByName(categories, 'Paper').id, estWeightKg: 20 },
       ],
-      addressId: (address ?? (await this.createAddress())).id,
+      addressId: (await this.createAddress()).id,
       slotStart: slot.slotStart,
       notes,
     });

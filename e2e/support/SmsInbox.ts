@@ -10,7 +10,7 @@ export class SmsInbox {
   constructor(private readonly request: APIRequestContext) {}
 
   /** Returns the texts sent to `phone`, newest first. */
-  async listTexts(phone: string): Promise<string[]> {
+  private async listTexts(phone: string): Promise<string[]> {
     const messages = await requestJson<{ text: string }[]>(
       this.request,
       '/dev/sms',
@@ -19,8 +19,8 @@ export class SmsInbox {
     return messages.map(message => message.text);
   }
 
-  /** Waits until `phone` has received `pinCount` PINs, and returns the newest. */
-  async waitForPin(phone: string, pinCount = 1): Promise<string> {
+  /** Waits until `phone` has received a PIN, and returns the newest. */
+  async waitForPin(phone: string): Promise<string> {
     let pins: string[] = [];
     await expect
       .poll(async () => {
@@ -28,7 +28,7 @@ export class SmsInbox {
         pins = texts.flatMap(text => text.match(PIN_PATTERN) ?? []);
         return pins.length;
       }, `PIN count of phone=${phone}`)
-      .toBeGreaterThanOrEqual(pinCount);
+      .toBeGreaterThan(0);
     return pins[0]!;
   }
 }

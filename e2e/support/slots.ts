@@ -11,19 +11,16 @@ export const SLOT_HOURS = [9, 11, 13, 15, 17] as const;
 export const FILLABLE_DAY_OFFSET = 6;
 
 export interface SlotTime {
-  /** Days after today in India, which is also the index in the slot picker's strip. */
-  dayOffset: number;
-  hour: number;
   /** ISO 8601, for the API. */
   slotStart: string;
 }
 
-/** With a `dayOffset` from 1 to 6, the slot is bookable at any time of day. */
+/** `dayOffset` counts days after today in India. From 1 to 6, the slot is bookable at any time of day. */
 export function getSlotTime(dayOffset: number, hour: number): SlotTime {
   const date = dayjs()
     .utcOffset(INDIA_UTC_OFFSET_MINUTES)
     .add(dayOffset, 'day')
     .format('YYYY-MM-DD');
   const slotStart = `${date}T${String(hour).padStart(2, '0')}:00:00+05:30`;
-  return { dayOffset, hour, slotStart };
+  return { slotStart };
 }
