@@ -2,10 +2,15 @@ import {
   generatedApi,
   type ListOrdersApiArg,
   type OrderPage,
+  type OrderStatus,
 } from './generated';
 
 export const CLOSED_STATUSES = ['completed', 'cancelled'] as const;
 export type ClosedStatus = (typeof CLOSED_STATUSES)[number];
+
+export function isClosedStatus(status: OrderStatus): status is ClosedStatus {
+  return CLOSED_STATUSES.some(closedStatus => closedStatus === status);
+}
 
 /** The open order limit is below the page size, so one page holds them all. */
 export const OPEN_ORDERS_FILTER: ListOrdersApiArg = {

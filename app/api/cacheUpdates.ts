@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import type { AppThunk, StartAppListening } from '@app/redux/types';
 
-import { api, OPEN_ORDERS_FILTER } from './api';
+import { api, isClosedStatus, OPEN_ORDERS_FILTER } from './api';
 import type { Address, Order } from './generated';
 import { refreshAfterChange, refreshOrders } from './refresh';
 import { toOrderRow } from './toOrderRow';
@@ -27,7 +27,7 @@ function upsertById<Item extends { id: string }>(
 function storeOrder(order: Order): AppThunk {
   return dispatch => {
     const { status } = order;
-    const isClosed = status === 'completed' || status === 'cancelled';
+    const isClosed = isClosedStatus(status);
     const row = toOrderRow(order);
     dispatch(
       util.upsertQueryEntries(
@@ -117,7 +117,7 @@ export function addCacheListeners(startListening: StartAppListening): void {
     },
   });
 
-  // Open orders follow edits to their address, and a deletion request cancels them.
+  // Open orders follow edits to their address, and a withdrawn deletion request may have cancelled some.
   startListening({
     matcher: isAnyOf(
       endpoints.updateAddress.matchFulfilled,

@@ -1,6 +1,11 @@
 import type { AppThunk } from '@app/redux/types';
 
-import { api, CLOSED_STATUSES, OPEN_ORDERS_FILTER } from './api';
+import {
+  api,
+  CLOSED_STATUSES,
+  isClosedStatus,
+  OPEN_ORDERS_FILTER,
+} from './api';
 import type { OrderRow } from './generated';
 
 type RefreshThunk = AppThunk<Promise<void>>;
@@ -54,8 +59,8 @@ export function refreshOrder(orderId: string): RefreshThunk {
 }
 
 /**
- * Caches the details of `rows` for offline use, one at a time to leave a slow
- * link to the seller. A closed order that is already cached cannot be stale.
+ * Caches the details of `rows` for offline use, one at a time to leave bandwidth
+ * for the seller's own requests. A cached closed order rarely changes, so it is skipped.
  */
 function cacheOrderDetails(rows: OrderRow[]): RefreshThunk {
   return async (dispatch, getState) => {
@@ -68,9 +73,8 @@ function cacheOrderDetails(rows: OrderRow[]): RefreshThunk {
       ) {
         return;
       }
-      const cachedStatus = endpoints.getOrder.select(row.id)(state).data
-        ?.status;
-      if (!CLOSED_STATUSES.some(status => status === cachedStatus)) {
+      const cachedOrder = endpoints.getOrder.select(row.id)(state).data;
+      if (!cachedOrder || !isClosedStatus(cachedOrder.status)) {
         await dispatch(refreshOrder(row.id));
       }
     }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Config } from '@app/api';
-import { api, useGetConfigQuery } from '@app/api';
+import { api, type Config, useGetConfigQuery } from '@app/api';
 import { useToast } from '@app/components/Toast';
 import { useErrorMessage } from '@app/i18n';
 import { useAppDispatch } from '@app/redux';

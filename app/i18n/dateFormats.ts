@@ -26,8 +26,6 @@ export interface DateFormats {
   formatDate(instant: Instant): string;
   /** `Today`, `Tomorrow` or `Thu, 14 Jan` */
   formatDay(instant: Instant): string;
-  /** `6:12 pm` or `9 am` */
-  formatTime(instant: Instant): string;
   /** `9 Jan, 6:12 pm` */
   formatDateTime(instant: Instant): string;
   /** `9 – 11 am` or `11 am – 1 pm` */
@@ -106,7 +104,6 @@ export function createDateFormats(
     formatWithTemplate,
     formatDate,
     formatDay,
-    formatTime,
     formatTimeRange,
     formatDateTime: instant => `${formatDate(instant)}, ${formatTime(instant)}`,
     formatSlot: ({ slotStart, slotEnd }) =>

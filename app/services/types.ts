@@ -33,7 +33,7 @@ export interface LocationService {
 export type PermissionStatus = 'granted' | 'denied' | 'blocked';
 
 export interface ViewfinderHandle {
-  /** Resolves to the URI of a temporary, uncompressed file. */
+  /** Resolves to the URI of a temporary file, to pass to `saveCompressedPhoto`. */
   capturePhoto(): Promise<string>;
 }
 

@@ -15,7 +15,6 @@ interface Props {
   color?: ColorName;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function TextButton({
@@ -26,7 +25,6 @@ export function TextButton({
   color = 'primary',
   isDisabled = false,
   style,
-  testID,
 }: Props): ReactElement {
   const foreground = isDisabled ? 'secondaryText' : color;
   return (
@@ -35,7 +33,6 @@ export function TextButton({
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, style]}
-      testID={testID}
     >
       {icon && <Icon name={icon} color={foreground} />}
       <Text variant="bodyStrong" color={foreground} style={styles.label}>

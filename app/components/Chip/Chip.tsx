@@ -13,7 +13,6 @@ interface Props {
   onPress: () => void;
   /** Defaults to a check mark while selected. */
   icon?: IconName;
-  testID?: string;
 }
 
 export function Chip({
@@ -22,7 +21,6 @@ export function Chip({
   isSelected,
   onPress,
   icon = isSelected ? 'check' : undefined,
-  testID,
 }: Props): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
@@ -36,7 +34,6 @@ export function Chip({
         onPress();
       }}
       style={[styles.chip, isSelected && styles.selected]}
-      testID={testID}
     >
       {icon && <Icon name={icon} color={color} size={sizes.smallIcon} />}
       <Text

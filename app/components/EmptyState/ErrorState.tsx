@@ -13,7 +13,7 @@ interface Props {
   onRetry: () => void;
 }
 
-/** Stands in for content that failed to load and is not cached. */
+/** Replaces content that failed to load and is not cached. */
 export function ErrorState({ error, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

@@ -59,7 +59,6 @@ function AppBarHeader({ title, variant, action }: HeaderOptions): ReactElement {
           icon="arrow-left"
           label={t('common.back')}
           onPress={() => navigation.goBack()}
-          testID="header-back"
         />
       )}
       {variant !== 'large' && (

@@ -7,7 +7,7 @@ import { setFontScale } from '@app/testing/setFontScale';
 
 import { ScreenLayout } from '.';
 
-test('keeps the focused input clear of the footer that rides on the keyboard', async () => {
+test('keeps the focused input clear of the footer above the keyboard', async () => {
   await renderComponent(
     <ScreenLayout footer={<Text>Submit</Text>}>
       <Text>Notes</Text>

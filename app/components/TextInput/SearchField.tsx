@@ -13,7 +13,6 @@ interface Props {
   value: string;
   onChangeText: (value: string) => void;
   autoFocus?: boolean;
-  testID?: string;
 }
 
 export function SearchField({ label, ...inputProps }: Props): ReactElement {

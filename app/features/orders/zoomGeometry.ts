@@ -23,12 +23,12 @@ export function clampOffset(
   return Math.min(limit, Math.max(-limit, offset));
 }
 
-/** The offset that keeps the point at `focus` still while the scale is multiplied by `scaleRatio`. */
+/** The offset that keeps the point at `focalOffset` still while the scale is multiplied by `scaleRatio`. */
 export function scaleOffset(
   offset: number,
-  focus: number,
+  focalOffset: number,
   scaleRatio: number,
 ): number {
   'worklet';
-  return focus - (focus - offset) * scaleRatio;
+  return focalOffset - (focalOffset - offset) * scaleRatio;
 }

@@ -37,7 +37,7 @@ export function CancelDialog({
   });
 
   // On success the order is closed, which unmounts this dialog.
-  const submit = handleSubmit(cancellationRequest =>
+  const submitCancellation = handleSubmit(cancellationRequest =>
     reportChange(
       cancelOrder({ id: order.id, cancellationRequest }),
       t('orders.cancel.done'),
@@ -51,7 +51,7 @@ export function CancelDialog({
       message={t('orders.cancel.message', { slot: formatSlot(order) })}
       confirm={{
         label: t('orders.cancel.confirm'),
-        onPress: () => submit(),
+        onPress: () => submitCancellation(),
         isDestructive: true,
         isBusy: isLoading,
       }}

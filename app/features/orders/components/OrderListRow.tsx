@@ -27,14 +27,16 @@ export const OrderListRow = memo(function OrderListRowContent({
   const { fontScale } = useWindowDimensions();
   const { formatDay, formatTimeRange } = useDateFormats();
   const { formatLabel } = useAddressFormats();
-  const [firstName] = useCategoryNames(order.categoryIds);
+  const [firstCategoryName] = useCategoryNames(order.categoryIds);
 
   const otherCount = order.categoryIds.length - 1;
-  const scrap =
-    firstName && otherCount > 0 ? `${firstName} +${otherCount}` : firstName;
+  const categorySummary =
+    firstCategoryName && otherCount > 0
+      ? `${firstCategoryName} +${otherCount}`
+      : firstCategoryName;
   const details = isOpenStatus(order.status)
-    ? [formatTimeRange(order.slotStart, order.slotEnd), scrap]
-    : [scrap, formatLabel(order.addressLabel)];
+    ? [formatTimeRange(order.slotStart, order.slotEnd), categorySummary]
+    : [categorySummary, formatLabel(order.addressLabel)];
 
   return (
     <Touchable

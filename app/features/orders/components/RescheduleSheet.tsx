@@ -32,7 +32,7 @@ export function RescheduleSheet({
     t('orders.reschedule.remaining', { count: order.reschedulesRemaining }),
   ];
 
-  function close(): void {
+  function closeSheet(): void {
     // Keeping a running request's state lets its failure reopen the sheet.
     if (!isLoading) {
       reset();
@@ -40,18 +40,18 @@ export function RescheduleSheet({
     onClose();
   }
 
-  async function moveToSlot(slot: Slot): Promise<void> {
+  async function rescheduleToSlot(slot: Slot): Promise<void> {
     const { slotStart } = slot;
     if (Date.parse(slotStart) === Date.parse(order.slotStart)) {
-      close();
+      closeSheet();
       return;
     }
-    const isMoved = await reportChange(
+    const isRescheduled = await reportChange(
       rescheduleOrder({ id: order.id, rescheduleRequest: { slotStart } }),
       t('orders.reschedule.done', { slot: formatSlot(slot) }),
     );
-    if (isMoved) {
-      close();
+    if (isRescheduled) {
+      closeSheet();
     }
   }
 
@@ -63,8 +63,8 @@ export function RescheduleSheet({
       selectedSlotStart={order.slotStart}
       isBusy={isLoading}
       error={isError ? error : undefined}
-      onChoose={moveToSlot}
-      onDismiss={close}
+      onChoose={rescheduleToSlot}
+      onDismiss={closeSheet}
     />
   );
 }

@@ -40,7 +40,7 @@ export function ZoomablePhoto({
   });
   const hasFailed = failedUrl === photo.url;
 
-  function retry(): void {
+  function reloadPhoto(): void {
     setFailedUrl(undefined);
     onRetry();
   }
@@ -60,7 +60,7 @@ export function ZoomablePhoto({
             aria-label={label}
             style={[content, contentStyle]}
           >
-            {/* The cached thumbnail stands in until the full photo has loaded. */}
+            {/* The cached thumbnail is visible until the full photo has loaded. */}
             <Image
               source={{ uri: photo.thumbnailUrl }}
               style={StyleSheet.absoluteFill}
@@ -100,7 +100,7 @@ export function ZoomablePhoto({
             tone="warning"
             icon="image-off-outline"
             message={t('orders.photos.loadFailed')}
-            action={{ label: t('common.retry'), onPress: retry }}
+            action={{ label: t('common.retry'), onPress: reloadPhoto }}
           />
         </View>
       )}

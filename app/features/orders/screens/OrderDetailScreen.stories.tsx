@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
-import { screen } from 'storybook/test';
 
+import { createButtonPlay } from '@app/testing/createButtonPlay';
 import { neverReply, stopReplying } from '@app/testing/createMockServer';
 import {
   cancelledOrder,
@@ -21,16 +21,6 @@ export default {
   component: ScreenStory,
 } satisfies Meta;
 type Story = StoryObj<typeof ScreenStory>;
-
-function pressButtons(...labelKeys: string[]): Story['play'] {
-  return async ({ loaded: { t }, userEvent }) => {
-    for (const labelKey of labelKeys) {
-      await userEvent.click(
-        await screen.findByRole('button', { name: t(labelKey) }),
-      );
-    }
-  };
-}
 
 export const JustBooked: Story = {
   args: { scenario: createNewBookingScenario() },
@@ -79,12 +69,12 @@ export const LongContent: Story = {
 
 export const Reschedule: Story = {
   ...Confirmed,
-  play: pressButtons('orders.reschedule.action'),
+  play: createButtonPlay('orders.reschedule.action'),
 };
 
 export const Cancel: Story = {
   ...Confirmed,
-  play: pressButtons('orders.cancel.action'),
+  play: createButtonPlay('orders.cancel.action'),
 };
 
 export const Cancelling: Story = {
@@ -93,7 +83,7 @@ export const Cancelling: Story = {
       configureServer: server => server.onPost(/cancel$/).reply(neverReply),
     }),
   },
-  play: pressButtons('orders.cancel.action', 'orders.cancel.confirm'),
+  play: createButtonPlay('orders.cancel.action', 'orders.cancel.confirm'),
 };
 
 export const Offline: Story = {

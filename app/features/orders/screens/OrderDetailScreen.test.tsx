@@ -76,12 +76,12 @@ describe('content', () => {
     await renderOrder({
       ...cancelledOrder,
       cancelledBy: 'operator',
-      cancelReason: '<b>Rain</b> $t(common.ok)',
+      cancelReason: '<b>Rain</b> $t(common.close)',
     });
 
     expect(screen.getByText('We cancelled this pickup')).toBeOnTheScreen();
     expect(
-      screen.getByText('Reason: <b>Rain</b> $t(common.ok)'),
+      screen.getByText('Reason: <b>Rain</b> $t(common.close)'),
     ).toBeOnTheScreen();
   });
 

@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
-import { screen } from 'storybook/test';
 
+import { createButtonPlay } from '@app/testing/createButtonPlay';
 import { createOrderPhoto, pendingOrder } from '@app/testing/fixtures';
 import { ScreenStory } from '@app/testing/ScreenStory';
 
@@ -18,11 +18,7 @@ export const FivePhotos: Story = {
 
 export const Zoomed: Story = {
   ...FivePhotos,
-  play: async ({ loaded: { t }, userEvent }) => {
-    await userEvent.click(
-      await screen.findByRole('button', { name: t('orders.photos.zoom') }),
-    );
-  },
+  play: createButtonPlay('orders.photos.zoom'),
 };
 
 export const LoadFailed: Story = {

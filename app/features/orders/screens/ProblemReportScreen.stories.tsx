@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { screen } from 'storybook/test';
 
+import { createButtonPlay } from '@app/testing/createButtonPlay';
 import { neverReply } from '@app/testing/createMockServer';
 import { ScreenStory } from '@app/testing/ScreenStory';
 
@@ -27,11 +28,7 @@ function selectTypeAndPress(labelKey: string): Story['play'] {
 export const Blank: Story = {};
 
 export const MissingType: Story = {
-  play: async ({ loaded: { t }, userEvent }) => {
-    await userEvent.click(
-      await screen.findByRole('button', { name: t('orders.problem.send') }),
-    );
-  },
+  play: createButtonPlay('orders.problem.send'),
 };
 
 export const Sending: Story = {

@@ -43,14 +43,14 @@ export function ProblemReportScreen({
     defaultValues: { type: undefined, notes: '' },
   });
 
-  const submit = handleSubmit(problemReportRequest =>
+  const submitReport = handleSubmit(problemReportRequest =>
     reportChange(
       createReport({ id: orderId, problemReportRequest }),
       t('orders.problem.done'),
     ),
   );
 
-  // Leaving in an effect lets DiscardPrompt first learn that nothing is unsaved.
+  // Navigating in an effect lets DiscardPrompt first render with `hasChanges` false.
   useEffect(() => {
     if (isSuccess) {
       navigation.goBack();
@@ -66,7 +66,7 @@ export function ProblemReportScreen({
           <Button
             label={t('orders.problem.send')}
             isBusy={isLoading}
-            onPress={() => submit()}
+            onPress={() => submitReport()}
           />
         </>
       }

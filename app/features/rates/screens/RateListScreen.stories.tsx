@@ -9,7 +9,7 @@ import {
   HISTORY_URL,
   ironHistory,
   ironRoutes,
-  movingRates,
+  recentlyChangedRates,
 } from '../testing/fixtures';
 
 export default {
@@ -30,7 +30,7 @@ export const Trend: Story = {
   args: {
     scenario: {
       routes: expandedRoutes,
-      data: { rates: movingRates },
+      data: { rates: recentlyChangedRates },
       configureServer: server =>
         server.onGet(HISTORY_URL).reply(200, ironHistory),
     },
@@ -62,7 +62,7 @@ export const Offline: Story = {
   args: {
     scenario: {
       routes: expandedRoutes,
-      data: { rates: movingRates },
+      data: { rates: recentlyChangedRates },
       isCached: true,
       isConnected: false,
     },

@@ -13,7 +13,7 @@ import {
   HISTORY_URL,
   ironHistory,
   ironRoutes,
-  movingRates,
+  recentlyChangedRates,
 } from '../testing/fixtures';
 
 const getIronRow = () => screen.getByRole('button', { name: /^Iron, ₹/ });
@@ -53,7 +53,7 @@ describe('rows', () => {
     ['an increase', /^Iron, .*Up ₹1,/],
     ['a decrease', /^Ceiling fan, .*Down ₹2,/],
   ])('%s within 7 days is shown', async (_description, name) => {
-    await renderRateList({ data: { rates: movingRates } });
+    await renderRateList({ data: { rates: recentlyChangedRates } });
 
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });

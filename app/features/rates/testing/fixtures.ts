@@ -39,7 +39,7 @@ export function changeRates(
   return rates.map(rate => ({ ...rate, ...changes[rate.id] }));
 }
 
-export const movingRates = changeRates({
+export const recentlyChangedRates = changeRates({
   iron: { previousRateInr: 24, rateChangedAt: '2027-01-08T09:00:00+05:30' },
   'ceiling-fan': {
     previousRateInr: 37,

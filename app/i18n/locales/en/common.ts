@@ -8,7 +8,6 @@ export const common = {
   clearSearch: 'Clear search',
   close: 'Close',
   loading: 'Loading',
-  ok: 'OK',
   openSettings: 'Open settings',
   privacyNotice: 'Privacy notice',
   retry: 'Try again',

@@ -11,7 +11,6 @@ export const common: Translation<typeof source> = {
   clearSearch: 'खोज मिटाएँ',
   close: 'बंद करें',
   loading: 'लोड हो रहा है',
-  ok: 'ठीक है',
   openSettings: 'सेटिंग खोलें',
   privacyNotice: 'प्राइवेसी नोटिस',
   retry: 'फिर कोशिश करें',
