@@ -191,7 +191,7 @@ paths:
   /areas:
     get:
       operationId: listAreas
-      description: List the active areas by name.
+      description: List the active areas by name. Supports `If-None-Match`.
       tags:
       - areas
       security:

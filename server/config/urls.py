@@ -3,7 +3,6 @@ from django.urls import include, path
 
 urlpatterns = [
     path("", include("tarazu.accounts.urls")),
-    path("", include("tarazu.areas.urls")),
     path("", include("tarazu.slots.urls")),
     path("", include("tarazu.catalog.urls")),
     path("", include("tarazu.addresses.urls")),

@@ -8,6 +8,6 @@ class CatalogConfig(AppConfig):
     def ready(self) -> None:
         from tarazu.catalog.revisions import handle_catalog_write
 
-        for model_name in ("Category", "CategoryIcon", "RateItem"):
-            post_save.connect(handle_catalog_write, sender=self.get_model(model_name))
-            post_delete.connect(handle_catalog_write, sender=self.get_model(model_name))
+        for model in ("areas.Area", "catalog.Category", "catalog.CategoryIcon", "catalog.RateItem"):
+            post_save.connect(handle_catalog_write, sender=model)
+            post_delete.connect(handle_catalog_write, sender=model)

@@ -10,6 +10,7 @@ from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
+from tarazu.areas.models import Area
 from tarazu.catalog.icons import get_icon_path
 from tarazu.catalog.models import Category, CategoryIcon, RateItem
 from tarazu.catalog.selectors import get_median_kg_rates
@@ -21,6 +22,24 @@ MAX_CACHED_BODY_COUNT = 16
 class RenderedBody(NamedTuple):
     content: bytes
     etag: str
+
+
+@lru_cache(maxsize=MAX_CACHED_BODY_COUNT)
+def render_areas(revision: UUID | None) -> RenderedBody:
+    return _render_json(
+        [
+            {
+                "id": area.id,
+                "name": area.name,
+                "nameHi": area.name_hi or None,
+                "lat": area.lat,
+                "lng": area.lng,
+                "radiusKm": area.radius_km,
+                "active": area.is_active,
+            }
+            for area in Area.objects.filter(is_active=True)
+        ]
+    )
 
 
 @lru_cache(maxsize=MAX_CACHED_BODY_COUNT)

@@ -1,4 +1,4 @@
-"""The catalog's revision token, which keys each process's cache of rendered responses."""
+"""The revision of the areas, categories and rates. It keys each process's response cache."""
 
 import uuid
 

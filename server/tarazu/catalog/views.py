@@ -1,7 +1,6 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Subquery
 from django.http import HttpResponse, HttpResponseBase
 from django.shortcuts import get_object_or_404
 from django.utils.cache import get_conditional_response
@@ -15,17 +14,20 @@ from rest_framework.views import APIView
 from tarazu.accounts.authentication import BearerTokenAuthentication
 from tarazu.accounts.models import Token
 from tarazu.catalog.models import CategoryIcon, RateItem
-from tarazu.catalog.rendering import RenderedBody, render_categories, render_rates
+from tarazu.catalog.rendering import RenderedBody, render_areas, render_categories, render_rates
 from tarazu.catalog.revisions import REVISION_TOKENS
 from tarazu.catalog.selectors import list_rate_history
 from tarazu.catalog.serializers import (
+    AreaSerializer,
     CategorySerializer,
     RateHistoryPointSerializer,
     RateItemSerializer,
     RateQuerySerializer,
 )
 from tarazu.common.errors import ErrorCode
+from tarazu.common.expressions import CachedSubquery
 from tarazu.common.schema import describe_errors
+from tarazu.common.views import PublicApiView
 
 
 def create_revalidated_response(request: Request, body: RenderedBody) -> HttpResponseBase:
@@ -41,7 +43,7 @@ def create_revalidated_response(request: Request, body: RenderedBody) -> HttpRes
 class CachedCatalogView(APIView):
     """Reads the catalog revision with the token, so that a cached response costs one query."""
 
-    tokens = Token.objects.annotate(catalog_revision=Subquery(REVISION_TOKENS))
+    tokens = Token.objects.annotate(catalog_revision=CachedSubquery(REVISION_TOKENS))
 
     def get_authenticators(self) -> list[BaseAuthentication]:
         return [BearerTokenAuthentication(self.tokens)]
@@ -50,6 +52,16 @@ class CachedCatalogView(APIView):
         token: Any = self.request.auth
         revision: UUID | None = token.catalog_revision
         return revision
+
+
+class AreaListView(CachedCatalogView):
+    @extend_schema(
+        operation_id="listAreas",
+        responses={200: AreaSerializer(many=True), **describe_errors()},
+    )
+    def get(self, request: Request) -> HttpResponseBase:
+        """List the active areas by name. Supports `If-None-Match`."""
+        return create_revalidated_response(request, render_areas(self.get_revision()))
 
 
 class CategoryListView(CachedCatalogView):
@@ -67,10 +79,7 @@ class CategoryListView(CachedCatalogView):
         return create_revalidated_response(request, body)
 
 
-class CategoryIconView(APIView):
-    authentication_classes = ()
-    permission_classes = ()
-
+class CategoryIconView(PublicApiView):
     @extend_schema(
         operation_id="getCategoryIcon",
         auth=[],

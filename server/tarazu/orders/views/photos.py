@@ -15,6 +15,7 @@ from rest_framework.views import APIView
 from tarazu.accounts.views import get_seller
 from tarazu.common.errors import ErrorCode, ServiceError
 from tarazu.common.schema import BODY_ERRORS, describe_errors
+from tarazu.common.views import PublicApiView
 from tarazu.orders.images import MAX_UPLOAD_BYTES
 from tarazu.orders.models import OrderPhoto, PhotoVariant
 from tarazu.orders.photo_files import read_photo
@@ -74,10 +75,7 @@ class PhotoUploadView(APIView):
         return Response(represent_photo(photo, PhotoUrlBuilder(request)), status.HTTP_201_CREATED)
 
 
-class PhotoFileView(APIView):
-    authentication_classes = ()
-    permission_classes = ()
-
+class PhotoFileView(PublicApiView):
     @extend_schema(
         operation_id="getPhotoFile",
         parameters=[

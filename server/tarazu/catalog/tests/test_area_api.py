@@ -1,5 +1,5 @@
-from tarazu.areas.serializers import AreaSerializer
 from tarazu.areas.tests.factories import AreaFactory
+from tarazu.catalog.serializers import AreaSerializer
 from tarazu.common.tests.helpers import count_queries
 
 
@@ -39,6 +39,23 @@ def test_retired_area_is_not_listed(api_client):
     AreaFactory(is_active=False)
 
     assert api_client.get("/areas").json() == []
+
+
+def test_unchanged_areas_answer_304(api_client):
+    AreaFactory()
+    etag = api_client.get("/areas")["ETag"]
+
+    assert api_client.get("/areas", headers={"If-None-Match": etag}).status_code == 304
+
+
+def test_edit_replaces_the_cached_body(api_client):
+    area = AreaFactory(name="Hebal")
+    api_client.get("/areas")
+
+    area.name = "Hebbal"
+    area.save()
+
+    assert api_client.get("/areas").json()[0]["name"] == "Hebbal"
 
 
 def test_query_count_is_the_same_for_1_and_50_areas(api_client):
