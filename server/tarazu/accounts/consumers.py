@@ -3,6 +3,7 @@ import logging
 from typing import Any
 
 import orjson
+from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from django.db import Error as DatabaseError
@@ -51,6 +52,11 @@ class LiveUpdateConsumer(AsyncJsonWebsocketConsumer):
             await super().__call__(*args)
         finally:
             self.cancel_timer()
+
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base class first closes old connections on the one database thread, so every event
+        # would queue there. `database_sync_to_async` closes them around the only query.
+        await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
         await self.accept()

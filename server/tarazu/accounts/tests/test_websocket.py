@@ -1,4 +1,5 @@
 import asyncio
+import threading
 import uuid
 from datetime import timedelta
 
@@ -12,7 +13,7 @@ from tarazu.accounts import consumers
 from tarazu.accounts.models import Token
 from tarazu.accounts.routing import websocket_urlpatterns
 from tarazu.accounts.tokens import find_valid_token, issue_token, revoke_token
-from tarazu.common.live_updates import publish_order_changed, publish_rates_changed
+from tarazu.common.live_updates import BROADCAST_GROUP, publish_order_changed, publish_rates_changed
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -63,6 +64,19 @@ async def test_another_sellers_order_change_is_not_received(socket, token_key):
     await database_sync_to_async(publish_rates_changed)()
 
     assert await receive_event(socket) == RATES_CHANGED
+
+
+async def test_event_is_delivered_while_the_database_thread_is_busy(socket, token_key):
+    await authenticate_socket(socket, token_key)
+    query_end = threading.Event()
+    slow_query = asyncio.create_task(database_sync_to_async(query_end.wait)())
+
+    try:
+        await get_channel_layer().group_send(BROADCAST_GROUP, RATES_CHANGED)
+        assert await receive_event(socket) == RATES_CHANGED
+    finally:
+        query_end.set()
+        await slow_query
 
 
 async def test_socket_outlives_the_authentication_and_redis_timeouts(socket, token_key):
