@@ -6,10 +6,11 @@ that transaction, so that bookings for one slot wait for each other as briefly a
 
 from collections.abc import Collection, Mapping
 from datetime import date, datetime
+from functools import lru_cache
 from typing import NamedTuple
 
 from django.db import transaction
-from django.db.models import F
+from django.db.models import F, QuerySet
 from django.db.models.functions import Greatest
 from django.utils import timezone
 
@@ -35,9 +36,7 @@ class SlotAvailability(NamedTuple):
 def list_slots(from_date: date, day_count: int = BOOKING_WINDOW_DAYS) -> list[SlotAvailability]:
     """Return every slot of `day_count` days, with times in India Standard Time."""
     slot_starts = list_slot_starts(from_date, day_count)
-    rows = Slot.objects.filter(start__range=(slot_starts[0], slot_starts[-1])).values_list(
-        "start", "capacity", "booked"
-    )
+    rows = _select_counters(slot_starts[0], slot_starts[-1]).all()
     counters_by_start = {start: (capacity, booked) for start, capacity, booked in rows}
     default_counters = (get_default_capacity(), 0)
     earliest_start, latest_start = get_booking_window()
@@ -99,6 +98,15 @@ def close_day(day: date) -> None:
 
 def reopen_day(day: date) -> None:
     set_slot_capacities(dict.fromkeys(list_slot_starts(day), get_default_capacity()))
+
+
+@lru_cache(maxsize=16)
+def _select_counters(
+    first_start: datetime, last_start: datetime
+) -> "QuerySet[Slot, tuple[datetime, int, int]]":
+    """Return a shared queryset, which callers copy with `all()`. No row is cached."""
+    slots = Slot.objects.filter(start__range=(first_start, last_start))
+    return slots.values_list("start", "capacity", "booked")
 
 
 def _validate_slot_start(slot_start: datetime, *, enforce_booking_window: bool) -> None:

@@ -1,3 +1,6 @@
+from datetime import datetime
+from functools import lru_cache
+
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -5,9 +8,21 @@ from rest_framework.views import APIView
 
 from tarazu.common.errors import ErrorCode
 from tarazu.common.schema import describe_errors
-from tarazu.slots.schedule import get_today
+from tarazu.slots.schedule import SLOT_DURATION, get_today
 from tarazu.slots.serializers import SlotQuerySerializer, SlotSerializer
 from tarazu.slots.services import list_slots
+
+
+@lru_cache(maxsize=256)
+def format_slot_times(start: datetime) -> dict[str, str]:
+    end = start + SLOT_DURATION
+    return {
+        "date": start.date().isoformat(),
+        "start": f"{start:%H:%M}",
+        "end": f"{end:%H:%M}",
+        "slotStart": start.isoformat(),
+        "slotEnd": end.isoformat(),
+    }
 
 
 class SlotListView(APIView):
@@ -30,13 +45,9 @@ class SlotListView(APIView):
         return Response(
             [
                 {
-                    "date": slot.start.date(),
-                    "start": slot.start.time().isoformat("minutes"),
-                    "end": slot.end.time().isoformat("minutes"),
+                    **format_slot_times(slot.start),
                     "capacity": slot.capacity,
                     "booked": slot.booked,
-                    "slotStart": slot.start,
-                    "slotEnd": slot.end,
                     "isBookable": slot.is_bookable,
                 }
                 for slot in list_slots(from_date)

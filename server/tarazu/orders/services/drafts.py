@@ -5,12 +5,13 @@ from typing import IO
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Count, Exists, OuterRef, Q
+from django.db.models import OuterRef
 from django.utils import timezone
 
 from tarazu.accounts.models import User
 from tarazu.addresses.services import lock_user
 from tarazu.common.errors import ErrorCode, ServiceError
+from tarazu.common.expressions import CachedArraySubquery, CachedSubquery
 from tarazu.orders.images import process_photo
 from tarazu.orders.models import Order, OrderDraft, OrderPhoto, PhotoVariant
 from tarazu.orders.models.photo import DRAFT_LIFETIME
@@ -19,11 +20,10 @@ from tarazu.orders.photo_files import write_photo
 MAX_DRAFTS_PER_DAY = 30
 MAX_UPLOADS_PER_DRAFT = 30
 
-# The number of photos of each draft that is not an order yet.
-_PHOTO_COUNTS = (
-    OrderDraft.objects.filter(~Exists(Order.objects.filter(id=OuterRef("id"))))
-    .annotate(photo_count=Count("photos"))
-    .values_list("photo_count", flat=True)
+# Built once, because resolving its subqueries costs more than running them.
+_DRAFTS_WITH_CONTENTS = OrderDraft.objects.annotate(
+    order_id=CachedSubquery(Order.objects.filter(id=OuterRef("id")).values("id")),
+    photo_ids=CachedArraySubquery(OrderPhoto.objects.filter(draft=OuterRef("id")).values("id")),
 )
 
 
@@ -58,9 +58,12 @@ def upload_photo(*, user: User, draft_id: UUID, upload: IO[bytes]) -> OrderPhoto
 def lock_live_draft(*, user: User, draft_id: UUID) -> OrderDraft:
     """Lock the user's draft, which keeps uploads and Submit from overlapping."""
     try:
-        return OrderDraft.objects.select_for_update().get(_match_live_draft(user, draft_id))
+        draft = OrderDraft.objects.select_for_update().get(id=draft_id)
     except OrderDraft.DoesNotExist:
         raise _explain_unusable_draft(user, draft_id) from None
+    if not _is_live_draft(draft, user):
+        raise _explain_unusable_draft(user, draft_id)
+    return draft
 
 
 def require_no_deletion_request(user: User) -> None:
@@ -70,18 +73,20 @@ def require_no_deletion_request(user: User) -> None:
 
 def _require_upload_allowed(user: User, draft_id: UUID) -> None:
     try:
-        photo_count = _PHOTO_COUNTS.get(_match_live_draft(user, draft_id))
+        draft = _DRAFTS_WITH_CONTENTS.get(id=draft_id)
     except OrderDraft.DoesNotExist:
         raise _explain_unusable_draft(user, draft_id) from None
-    if photo_count >= MAX_UPLOADS_PER_DRAFT:
+    if not _is_live_draft(draft, user) or draft.order_id is not None:
+        raise _explain_unusable_draft(user, draft_id)
+    if len(draft.photo_ids) >= MAX_UPLOADS_PER_DRAFT:
         raise ServiceError(
             ErrorCode.UPLOAD_LIMIT_REACHED,
             f"Draft {draft_id} already has {MAX_UPLOADS_PER_DRAFT} uploads.",
         )
 
 
-def _match_live_draft(user: User, draft_id: UUID) -> Q:
-    return Q(id=draft_id, user=user.id, created_at__gt=timezone.now() - DRAFT_LIFETIME)
+def _is_live_draft(draft: OrderDraft, user: User) -> bool:
+    return draft.user_id == user.id and timezone.now() - draft.created_at < DRAFT_LIFETIME
 
 
 def _explain_unusable_draft(user: User, draft_id: UUID) -> ServiceError:
