@@ -36,6 +36,14 @@ def update_profile(*, user: User, area_id: UUID | None = None, language: str | N
     User.objects.filter(id=user.id).update(**changes)
 
 
+def lock_user(*, user_id: UUID) -> User:
+    """Lock the user's row, so that parallel requests cannot both pass a per-user limit."""
+    try:
+        return User.objects.select_for_update(no_key=True).get(id=user_id)
+    except User.DoesNotExist:
+        raise ServiceError(ErrorCode.NOT_AUTHENTICATED, "User has been erased.") from None
+
+
 def get_active_area(area_id: UUID) -> Area:
     area = Area.objects.filter(id=area_id).first()
     if area is None:

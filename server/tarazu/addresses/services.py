@@ -10,7 +10,7 @@ from uuid import UUID
 from django.db import transaction
 
 from tarazu.accounts.models import User
-from tarazu.accounts.services import get_active_area
+from tarazu.accounts.services import get_active_area, lock_user
 from tarazu.addresses.models import Address
 from tarazu.addresses.signals import address_updated
 from tarazu.common.errors import ErrorCode, ServiceError
@@ -87,11 +87,3 @@ def lock_address(*, user: User, address_id: UUID) -> Address:
         return Address.objects.select_for_update().get(id=address_id, user=user)
     except Address.DoesNotExist:
         raise ServiceError(ErrorCode.NOT_FOUND, f"Address {address_id} does not exist.") from None
-
-
-def lock_user(*, user_id: UUID) -> User:
-    """Lock the user's row, so that parallel requests cannot both pass a per-user limit."""
-    try:
-        return User.objects.select_for_update(no_key=True).get(id=user_id)
-    except User.DoesNotExist:
-        raise ServiceError(ErrorCode.NOT_AUTHENTICATED, "User has been erased.") from None

@@ -10,6 +10,7 @@ from django.utils import timezone
 from tarazu.common.models import UuidModel
 
 MIN_RATE_INR = Decimal("0.01")
+MAX_RATE_INR = Decimal("999999.99")
 
 
 class Unit(models.TextChoices):

@@ -9,8 +9,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from tarazu.accounts.models import PhoneVerification, User
+from tarazu.accounts.services import lock_user
 from tarazu.accounts.tokens import revoke_all_tokens
-from tarazu.addresses.services import lock_user
 from tarazu.notifications.models import SmsMessage
 from tarazu.orders.models import ProblemReport
 from tarazu.orders.services.erasure import anonymize_orders, cancel_modifiable_orders

@@ -4,12 +4,11 @@ from typing import Any
 from django import forms
 
 from tarazu.backoffice.fields import AmountField, QuantityField
-from tarazu.catalog.models import RateItem
+from tarazu.catalog.models import MAX_RATE_INR, RateItem
 from tarazu.common.money import format_inr
 from tarazu.orders.models import Order, PaymentMethod
 from tarazu.orders.services.receipts import (
     MAX_AMOUNT_INR,
-    MAX_RATE_INR,
     QUANTITY_STEPS,
     ReceiptEntry,
     compute_receipt_total,

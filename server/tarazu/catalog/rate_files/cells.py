@@ -4,10 +4,8 @@ import re
 import unicodedata
 from decimal import Decimal
 
-from tarazu.catalog.models import MIN_RATE_INR, Unit
+from tarazu.catalog.models import MAX_RATE_INR, MIN_RATE_INR, Unit
 from tarazu.common.digits import normalize_digits
-
-MAX_RATE_INR = Decimal("999999.99")
 
 UNITS_BY_SPELLING = {
     **dict.fromkeys(

@@ -4,7 +4,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tarazu.catalog.rate_files.cells import MAX_RATE_INR, clean_text, parse_rate, parse_unit
+from tarazu.catalog.models import MAX_RATE_INR
+from tarazu.catalog.rate_files.cells import clean_text, parse_rate, parse_unit
 from tarazu.common.money import format_inr
 
 

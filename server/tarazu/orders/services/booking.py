@@ -10,7 +10,8 @@ from uuid import UUID
 from django.db import transaction
 
 from tarazu.accounts.models import User
-from tarazu.addresses.services import lock_address, lock_user
+from tarazu.accounts.services import lock_user
+from tarazu.addresses.services import lock_address
 from tarazu.areas.models import Area
 from tarazu.catalog.models import Category
 from tarazu.common.errors import ErrorCode, FieldError, ServiceError

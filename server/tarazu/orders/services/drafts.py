@@ -9,7 +9,7 @@ from django.db.models import OuterRef
 from django.utils import timezone
 
 from tarazu.accounts.models import User
-from tarazu.addresses.services import lock_user
+from tarazu.accounts.services import lock_user
 from tarazu.common.errors import ErrorCode, ServiceError
 from tarazu.common.expressions import CachedArraySubquery, CachedSubquery
 from tarazu.orders.images import process_photo

@@ -3,7 +3,7 @@
 from django.db import transaction
 
 from tarazu.accounts.models import User
-from tarazu.addresses.services import lock_user
+from tarazu.accounts.services import lock_user
 from tarazu.orders.models import Actor, Order, OrderPhoto, ProblemReport
 from tarazu.orders.services.cleanup import delete_photos
 from tarazu.orders.services.transitions import apply_cancellation

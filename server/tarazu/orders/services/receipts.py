@@ -5,13 +5,12 @@ from decimal import ROUND_HALF_UP, Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from tarazu.catalog.models import RateItem, Unit
+from tarazu.catalog.models import MAX_RATE_INR, RateItem, Unit
 from tarazu.catalog.selectors import PAISA
 from tarazu.common.errors import FieldError
 from tarazu.orders.models import Order, OrderItem, ReceiptLine
 
 MAX_AMOUNT_INR = Decimal("9999999.99")
-MAX_RATE_INR = Decimal("999999.99")
 MAX_QUANTITY = Decimal(100_000)
 QUANTITY_STEPS: dict[str, Decimal] = {Unit.KG: Decimal("0.001"), Unit.PIECE: Decimal(1)}
 
