@@ -4,7 +4,7 @@ export const PIN_LENGTH = 6;
 
 const WHOLE_PIN_PATTERN = /\b\d{6}\b/;
 
-function keepDigits(text: string): string {
+function extractDigits(text: string): string {
   return text.replace(/\D/g, '');
 }
 
@@ -22,6 +22,6 @@ export function parsePinInput(input: string, previousPin: string): string {
     return pastedPin;
   }
   const isRestart =
-    previousPin.length === PIN_LENGTH && keepDigits(addedText) !== '';
-  return keepDigits(isRestart ? addedText : text).slice(0, PIN_LENGTH);
+    previousPin.length === PIN_LENGTH && extractDigits(addedText) !== '';
+  return extractDigits(isRestart ? addedText : text).slice(0, PIN_LENGTH);
 }

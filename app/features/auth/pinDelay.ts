@@ -8,7 +8,7 @@ export interface Delay {
   seconds: number;
 }
 
-/** Returns the wait that a refusal imposes, or undefined for any other error. */
+/** Returns the delay that a refusal imposes, or undefined for any other error. */
 export function getRefusalDelay(error: unknown): Delay | undefined {
   const { code, retryAfterSeconds, hasLivePin } = toRequestError(error);
   if (retryAfterSeconds === undefined) {

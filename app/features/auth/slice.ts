@@ -13,7 +13,7 @@ const pinDelaySchema = z.object({
 });
 
 export const storedAuthSchema = z.object({
-  /** The wait before the number that was last used can get another PIN. */
+  /** The delay before the number that was last used can get another PIN. */
   pinDelay: pinDelaySchema.nullable(),
   isSessionExpired: z.boolean(),
   /** Carries a deletion request's due date across the sign-out, until it is shown. */

@@ -11,7 +11,7 @@ import {
 } from './uploadsSlice';
 
 /**
- * Compresses `sourceUris` into the draft, which starts their uploads. It takes
+ * Compresses `sourceUris` into the draft, which starts their uploads. It compresses
  * one at a time, because each decode holds a full-size bitmap in memory.
  */
 export function addPhotos(

@@ -3,11 +3,14 @@ import { neverReply, refuse } from '@app/testing/createMockServer';
 
 import { addPhotos, retryUpload } from './photoThunks';
 import { photoRemoved } from './slice';
-import { createDraftPhotos, PHOTOS_URL } from './testing/fixtures';
+import {
+  ALL_RETRIES_MS,
+  createDraftPhotos,
+  PHOTOS_URL,
+} from './testing/fixtures';
 import { getDraft, listUploads, startBookingStore } from './testing/helpers';
 
 const GALLERY_URI = 'content://media/1';
-const ALL_RETRIES_MS = 7_100;
 
 async function pickPhotos(app, photoCount = 1) {
   await app.store.dispatch(addPhotos(Array(photoCount).fill(GALLERY_URI)));

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import {
   type Coordinates,
   type LocationFailure,
+  type LocationResult,
   useServices,
 } from '@app/services';
 
@@ -18,11 +19,11 @@ export function useDeviceLocation(): DeviceLocation {
   const { location } = useServices();
   const [isLocating, setIsLocating] = useState(false);
   const [failure, setFailure] = useState<LocationFailure>();
-  const currentRequest = useRef<unknown>(null);
+  const currentRequestRef = useRef<Promise<LocationResult>>(null);
 
   useEffect(
     () => () => {
-      currentRequest.current = null;
+      currentRequestRef.current = null;
     },
     [],
   );
@@ -31,9 +32,9 @@ export function useDeviceLocation(): DeviceLocation {
     setIsLocating(true);
     setFailure(undefined);
     const request = location.getCurrentPosition();
-    currentRequest.current = request;
+    currentRequestRef.current = request;
     const result = await request;
-    if (currentRequest.current !== request) {
+    if (currentRequestRef.current !== request) {
       return undefined;
     }
     setIsLocating(false);
@@ -45,7 +46,7 @@ export function useDeviceLocation(): DeviceLocation {
   }
 
   function cancelRequest(): void {
-    currentRequest.current = null;
+    currentRequestRef.current = null;
     setIsLocating(false);
   }
 

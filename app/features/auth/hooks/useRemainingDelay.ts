@@ -4,7 +4,7 @@ import { useAppSelector } from '@app/redux';
 import type { Delay } from '../pinDelay';
 import { selectPinDelay } from '../slice';
 
-/** Counts down the wait before `phone` can get a PIN. Returns undefined once there is none. */
+/** Counts down the delay before `phone` can get a PIN. Returns undefined once there is none. */
 export function useRemainingDelay(phone: string | null): Delay | undefined {
   const pinDelay = useAppSelector(selectPinDelay);
   const seconds = useServerTime(nowMs =>

@@ -81,7 +81,7 @@ test('a 429 while a PIN is live opens PIN verify with the remaining delay', asyn
   ).toBeDisabled();
 });
 
-test('a 429 with no live PIN shows the wait instead of PIN verify', async () => {
+test('a 429 with no live PIN shows the delay instead of PIN verify', async () => {
   const reply = refuse(429, 'rate_limited', {
     retryAfterSeconds: 2400,
     hasLivePin: false,

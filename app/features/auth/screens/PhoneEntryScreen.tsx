@@ -57,7 +57,7 @@ export function PhoneEntryScreen({
     }
   }
 
-  // These take the button's place, where the keyboard cannot cover them.
+  // The notice and the error are in the footer, where the keyboard cannot cover them.
   const footer =
     delay && delay.reason !== 'resend' ? (
       <DelayNotice reason={delay.reason} seconds={delay.seconds} />

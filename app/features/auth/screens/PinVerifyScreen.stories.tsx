@@ -44,9 +44,7 @@ export const Incorrect = createTypingStory('481926', () => pinIncorrect);
 export const Expired = createTypingStory(
   '481926',
   () => refuse(422, 'pin_expired'),
-  {
-    storedState: {},
-  },
+  { storedState: {} },
 );
 
 export const Offline = createTypingStory('481926', neverReply, {

@@ -25,7 +25,7 @@ export function CameraNotice({
   const { t } = useTranslation();
   const pickFromGallery = useGalleryPicker();
 
-  async function pickAndClose(): Promise<void> {
+  async function pickPhotosAndClose(): Promise<void> {
     if (await pickFromGallery()) {
       onClose();
     }
@@ -43,7 +43,7 @@ export function CameraNotice({
             variant="tonal"
             icon="image-outline"
             label={t('booking.camera.useGallery')}
-            onPress={pickAndClose}
+            onPress={pickPhotosAndClose}
           />
         </>
       }

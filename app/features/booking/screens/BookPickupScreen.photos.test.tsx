@@ -6,12 +6,12 @@ import { advanceTime } from '@app/testing/renderApp';
 
 import {
   acceptBookings,
+  ALL_RETRIES_MS,
   createDraftPhotos,
   PHOTOS_URL,
 } from '../testing/fixtures';
 import { renderBooking } from '../testing/helpers';
 
-const ALL_RETRIES_MS = 7_100;
 const rejectCall = () => Promise.reject(new Error('The native call failed.'));
 
 test('a gallery photo is shown as uploaded', async () => {

@@ -5,7 +5,11 @@ import { homeAddress, pendingOrder, shopAddress } from '@app/testing/fixtures';
 import { pressButton } from '@app/testing/pressButton';
 
 import { EMPTY_DRAFT } from '../draft';
-import { completeDraft, PHOTOS_URL, TOMORROW_SLOT } from '../testing/fixtures';
+import {
+  completeDraft,
+  PHOTOS_URL,
+  slotsWithDraftSlotFull,
+} from '../testing/fixtures';
 import {
   getDraft,
   getOrderHeading,
@@ -26,11 +30,7 @@ function renderWithRefusal(refusal, scenario = {}) {
 describe('a refused slot', () => {
   test('opens the picker on its day, with fresh data', async () => {
     const app = await renderWithRefusal(refuse(409, 'slot_full'));
-    app.data.slots = app.data.slots.map(slot =>
-      slot.slotStart === TOMORROW_SLOT.slotStart
-        ? { ...slot, booked: slot.capacity, isBookable: false }
-        : slot,
-    );
+    app.data.slots = slotsWithDraftSlotFull;
 
     await pressButton(app, 'Submit');
 

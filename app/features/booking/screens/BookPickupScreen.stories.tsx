@@ -6,7 +6,6 @@ import {
   areas,
   categories,
   completedOrder,
-  createSlots,
   homeAddress,
   shopAddress,
 } from '@app/testing/fixtures';
@@ -18,7 +17,7 @@ import {
   createBookingScenario,
   createDraftPhotos,
   PHOTOS_URL,
-  TOMORROW_SLOT,
+  slotsWithDraftSlotFull,
 } from '../testing/fixtures';
 
 export default {
@@ -168,13 +167,7 @@ export const Unconfirmed = createSubmitStory(
 
 export const SlotFilled = createSubmitStory(
   {
-    data: {
-      slots: createSlots().map(slot =>
-        slot.slotStart === TOMORROW_SLOT.slotStart
-          ? { ...slot, booked: slot.capacity, isBookable: false }
-          : slot,
-      ),
-    },
+    data: { slots: slotsWithDraftSlotFull },
     configureServer: server =>
       server.onPost('/orders').reply(...refuse(409, 'slot_full')),
   },

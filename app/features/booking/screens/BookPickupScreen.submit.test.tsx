@@ -161,7 +161,7 @@ describe('an incomplete booking', () => {
     );
   });
 
-  test('loses an error as soon as it is fixed', async () => {
+  test('clears an error as soon as it is fixed', async () => {
     const app = await renderBooking({
       draft: { ...completeDraft, photos: [] },
     });

@@ -16,7 +16,7 @@ async function openCamera(camera = {}, { system, ...scenario } = {}) {
   return app;
 }
 
-function withPermission(status) {
+function createPromptingCamera(status) {
   return {
     hasPermission: jest.fn(() => false),
     requestPermission: jest.fn(async () => status),
@@ -98,7 +98,7 @@ test('a camera error offers another try', async () => {
 
 describe('permission', () => {
   test('is requested when the camera opens', async () => {
-    const camera = withPermission('granted');
+    const camera = createPromptingCamera('granted');
 
     await openCamera(camera);
 
@@ -107,7 +107,7 @@ describe('permission', () => {
   });
 
   test('can be requested again after a denial', async () => {
-    const camera = withPermission('denied');
+    const camera = createPromptingCamera('denied');
     const app = await openCamera(camera);
     camera.requestPermission.mockResolvedValue('granted');
 
@@ -118,7 +118,7 @@ describe('permission', () => {
 
   test('leads to the settings after a permanent denial', async () => {
     const openAppSettings = jest.fn();
-    const app = await openCamera(withPermission('blocked'), {
+    const app = await openCamera(createPromptingCamera('blocked'), {
       system: { openAppSettings },
     });
 
@@ -128,7 +128,7 @@ describe('permission', () => {
   });
 
   test('is noticed on return from the settings', async () => {
-    const camera = withPermission('blocked');
+    const camera = createPromptingCamera('blocked');
     await openCamera(camera);
     camera.hasPermission.mockReturnValue(true);
 
@@ -138,7 +138,7 @@ describe('permission', () => {
   });
 
   test('is not needed for the gallery', async () => {
-    const app = await openCamera(withPermission('blocked'));
+    const app = await openCamera(createPromptingCamera('blocked'));
 
     await pressButton(app, 'Pick from gallery');
 

@@ -1,5 +1,6 @@
 import type MockAdapter from 'axios-mock-adapter';
 
+import { createBookedSlots } from '@app/features/slots/testing/fixtures';
 import type { Scenario } from '@app/testing/createTestRuntime';
 import {
   createOrderPhoto,
@@ -11,10 +12,18 @@ import { EMPTY_DRAFT } from '../draft';
 
 export const PHOTOS_URL = /^\/orders\/[^/]+\/photos$/;
 
-export const TOMORROW_SLOT = {
+/** Longer than the sum of an upload's retry delays. */
+export const ALL_RETRIES_MS = 7_100;
+
+const TOMORROW_SLOT = {
   slotStart: '2027-01-11T11:00:00+05:30',
   slotEnd: '2027-01-11T13:00:00+05:30',
 };
+
+/** The week's slots, in which that of `completeDraft` is full. */
+export const slotsWithDraftSlotFull = createBookedSlots({
+  '2027-01-11T11:00': 8,
+});
 
 export function createDraftPhotos(uploadedCount: number, unsentCount = 0) {
   return Array.from({ length: uploadedCount + unsentCount }, (_, index) => ({
