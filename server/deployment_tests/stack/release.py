@@ -1,10 +1,10 @@
 """Installs the server and the files of deploy/ in a directory, changing only paths and ports."""
 
 import configparser
+import os
 import shlex
 import shutil
 import subprocess
-import sys
 from pathlib import Path
 
 from dotenv import dotenv_values
@@ -15,16 +15,25 @@ SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
 DEPLOY_DIRECTORY = SERVER_DIRECTORY.parent / "deploy"
 
 
-def install_server(directory):
-    """Copy the server without dev/, which production must not need."""
+def install_server(directory: Path) -> None:
+    """Install the server as docs/deployment.md does, without dev/ and without the dev packages."""
     for package in ("config", "tarazu"):
         shutil.copytree(SERVER_DIRECTORY / package, directory / "server" / package)
-    shutil.copy(SERVER_DIRECTORY / "manage.py", directory / "server")
+    for name in ("manage.py", "pyproject.toml", "poetry.lock", "poetry.toml"):
+        shutil.copy(SERVER_DIRECTORY / name, directory / "server")
     shutil.copytree(DEPLOY_DIRECTORY, directory / "deploy")
-    (directory / "server/.venv").symlink_to(sys.prefix)
+    # Poetry installs into the active virtualenv, if there is one.
+    environment = {name: value for name, value in os.environ.items() if name != "VIRTUAL_ENV"}
+    command = ["poetry", "install", "--only", "main", "--compile", "--no-interaction", "--quiet"]
+    subprocess.run(command, cwd=directory / "server", env=environment, check=True)
 
 
-def create_certificate(directory):
+def get_python_path(directory: Path) -> Path:
+    """Return the interpreter of the server that is installed in `directory`."""
+    return directory / "server/.venv/bin/python"
+
+
+def create_certificate(directory: Path) -> None:
     options = (
         "-x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 2 -subj /CN=tarazu-test "
         f"-addext subjectAltName=IP:{LOOPBACK} -keyout privkey.pem -out fullchain.pem"
@@ -33,7 +42,7 @@ def create_certificate(directory):
     subprocess.run(command, cwd=directory, check=True, capture_output=True)
 
 
-def write_nginx_configuration(directory, ports):
+def write_nginx_configuration(directory: Path, ports: dict[str, int]) -> None:
     replacements = {
         "listen 80": f"listen {LOOPBACK}:{ports['http']}",
         "listen 443": f"listen {LOOPBACK}:{ports['https']}",
@@ -50,7 +59,7 @@ def write_nginx_configuration(directory, ports):
     copy_configuration("nginx.conf", directory, replacements)
 
 
-def write_kannel_configuration(directory, ports):
+def write_kannel_configuration(directory: Path, ports: dict[str, int]) -> None:
     replacements = {
         "= 13000": f"= {ports['kannel-admin']}",
         "= 13001": f"= {ports['bearerbox']}",
@@ -65,7 +74,7 @@ def write_kannel_configuration(directory, ports):
     )
 
 
-def copy_configuration(name, directory, replacements):
+def copy_configuration(name: str, directory: Path, replacements: dict[str, str]) -> None:
     text = (DEPLOY_DIRECTORY / name).read_text()
     for old_text, new_text in replacements.items():
         if old_text not in text:
@@ -74,11 +83,11 @@ def copy_configuration(name, directory, replacements):
     (directory / Path(name).name).write_text(text)
 
 
-def read_example_environment():
+def read_example_environment() -> dict[str, str | None]:
     return dotenv_values(DEPLOY_DIRECTORY / "tarazu.env.example")
 
 
-def read_unit_command(unit_name, directory, port=None):
+def read_unit_command(unit_name: str, directory: Path, port: int | None = None) -> list[str]:
     """Return the unit's ExecStart command, under the memory limit that systemd would set."""
     unit = configparser.ConfigParser(interpolation=None)
     unit.read(

@@ -168,7 +168,7 @@ class Stack:
     def run_manage(self, *arguments, **variables):
         """Run manage.py on the production settings, and return its output."""
         result = subprocess.run(
-            [sys.executable, "manage.py", *arguments],
+            [release.get_python_path(self.directory), "manage.py", *arguments],
             cwd=self.directory / "server",
             env={**self.environment, **variables},
             stdout=subprocess.PIPE,
