@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useRequestCodeMutation } from '@app/api';
 import { useLanguage } from '@app/i18n';
 import { useAppDispatch } from '@app/redux';
@@ -8,8 +10,9 @@ interface PinRequest {
   /** Resolves to whether `phone` now has a PIN to enter, new or not. */
   requestPin: (phone: string) => Promise<boolean>;
   isRequesting: boolean;
-  /** The id of the last request, if it sent a new PIN. */
-  sentRequestId: string | undefined;
+  /** Whether the last request sent a new PIN. */
+  isSent: boolean;
+  sentPinCount: number;
   /** A failure that no countdown explains. */
   error: unknown;
   reset: () => void;
@@ -18,11 +21,15 @@ interface PinRequest {
 export function usePinRequest(): PinRequest {
   const dispatch = useAppDispatch();
   const language = useLanguage();
-  const [requestCode, { isLoading, isSuccess, requestId, error, reset }] =
+  const [requestCode, { isLoading, isSuccess, error, reset }] =
     useRequestCodeMutation();
+  const [sentPinCount, setSentPinCount] = useState(0);
 
   async function requestPin(phone: string): Promise<boolean> {
     const result = await requestCode({ phone, language });
+    if (result.data) {
+      setSentPinCount(count => count + 1);
+    }
     const delay: Delay | undefined = result.data
       ? { reason: 'resend', seconds: result.data.resendAfterSeconds }
       : getRefusalDelay(result.error);
@@ -35,7 +42,8 @@ export function usePinRequest(): PinRequest {
   return {
     requestPin,
     isRequesting: isLoading,
-    sentRequestId: isSuccess ? requestId : undefined,
+    isSent: isSuccess,
+    sentPinCount,
     error: getRefusalDelay(error) ? undefined : error,
     reset,
   };

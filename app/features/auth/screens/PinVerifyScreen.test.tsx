@@ -175,6 +175,21 @@ describe('resend', () => {
 
     expect(getPinInput()).toHaveDisplayValue('');
   });
+
+  test('keeps the input if it fails after an earlier one succeeded', async () => {
+    const { server, user } = await renderPinVerify(pinIncorrect, {
+      storedState: {},
+    });
+    await user.press(getResendButton());
+    await skipSeconds(31);
+    await fillPin('012');
+    server.onPost('/auth/request-code').networkError();
+
+    await user.press(getResendButton());
+    await advanceTime();
+
+    expect(getPinInput()).toHaveDisplayValue('012');
+  });
 });
 
 describe('a lock', () => {

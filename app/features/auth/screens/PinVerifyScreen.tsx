@@ -20,7 +20,8 @@ export function PinVerifyScreen({
   const { phone } = route.params;
   const { t } = useTranslation();
   const delay = useRemainingDelay(phone);
-  const { requestPin, isRequesting, sentRequestId, error } = usePinRequest();
+  const { requestPin, isRequesting, isSent, sentPinCount, error } =
+    usePinRequest();
 
   function getResendLabel(): string {
     if (delay) {
@@ -40,7 +41,7 @@ export function PinVerifyScreen({
         <DelayNotice reason={delay.reason} seconds={delay.seconds} />
       ) : (
         // A new PIN gets an empty form.
-        <PinForm key={sentRequestId} phone={phone} />
+        <PinForm key={sentPinCount} phone={phone} />
       )}
       <InlineAction
         text={t('auth.pin.notReceived')}
@@ -48,7 +49,7 @@ export function PinVerifyScreen({
         isDisabled={delay !== undefined || isRequesting}
         onPress={() => requestPin(phone)}
       />
-      {sentRequestId && delay?.reason === 'resend' ? (
+      {isSent && delay?.reason === 'resend' ? (
         <Banner
           tone="success"
           icon="message-check-outline"
