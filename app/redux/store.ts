@@ -14,7 +14,7 @@ import {
 
 import { api, sessionExpired } from '@app/api';
 import { addCacheListeners } from '@app/api/cacheUpdates';
-import { addBookingListeners } from '@app/features/booking';
+import { addBookingListeners, bookingSlice } from '@app/features/booking';
 
 import { createRootReducer } from './rootReducer';
 import { signedIn, signedOut } from './sessionSlice';
@@ -59,5 +59,12 @@ export function createPersistedStore(
         .prepend(listeners.middleware)
         .concat(api.middleware),
   });
-  return { store, persistor: persistStore(store) };
+  const persistor = persistStore(store);
+  // redux-persist serializes one field per timer tick and writes after the last,
+  // so a submitted draft would stay stored while the next screen renders.
+  listeners.startListening({
+    actionCreator: bookingSlice.actions.draftCleared,
+    effect: () => persistor.flush(),
+  });
+  return { store, persistor };
 }

@@ -1,5 +1,3 @@
-import { FLUSH } from 'redux-persist';
-
 import { sessionExpired } from '@app/api';
 import {
   selectUser,
@@ -51,23 +49,8 @@ function addPhotoFileListeners(startListening: StartAppListening): void {
   });
 }
 
-/**
- * redux-persist serializes one field per timer tick and writes after the last,
- * so a submitted draft would stay stored while the next screen renders.
- */
-function addFlushListener(startListening: StartAppListening): void {
-  startListening({
-    actionCreator: draftCleared,
-    effect: (_action, { dispatch }) => {
-      // The action of `persistor.flush()`. Listeners have no reference to the persistor.
-      dispatch({ type: FLUSH, result: () => {} });
-    },
-  });
-}
-
 export function addBookingListeners(startListening: StartAppListening): void {
   addSessionListeners(startListening);
   addUploadListener(startListening);
-  addFlushListener(startListening);
   addPhotoFileListeners(startListening);
 }
