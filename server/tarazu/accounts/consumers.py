@@ -8,8 +8,7 @@ from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from django.db import Error as DatabaseError
 
-from tarazu.accounts.models import Token
-from tarazu.accounts.tokens import find_valid_token
+from tarazu.accounts.tokens import ValidToken, find_valid_token
 from tarazu.common.live_updates import BROADCAST_GROUP, get_user_group
 
 logger = logging.getLogger(__name__)
@@ -93,10 +92,11 @@ class LiveUpdateConsumer(AsyncJsonWebsocketConsumer):
     async def tokens_revoked(self, event: dict[str, str]) -> None:
         await self.check_token()
 
-    async def check_token(self) -> Token | None:
+    async def check_token(self) -> ValidToken | None:
         """Return the socket's token, or close the socket if the token is not valid."""
+        find_token = database_sync_to_async(find_valid_token)
         try:
-            token: Token | None = await database_sync_to_async(find_valid_token)(key=self.token_key)
+            token: ValidToken | None = await find_token(key=self.token_key)
         except DatabaseError:
             logger.exception("Token check of a WebSocket failed")
             await self.close_once(CLOSE_SERVICE_UNAVAILABLE)

@@ -1,8 +1,10 @@
 import hashlib
 import secrets
-from datetime import timedelta
+from datetime import datetime, timedelta
+from typing import Any, NamedTuple
+from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, Subquery
 from django.utils import timezone
 
 from tarazu.accounts.models import Token, User
@@ -11,7 +13,25 @@ from tarazu.common.live_updates import publish_tokens_revoked
 TOKEN_IDLE_TIMEOUT = timedelta(days=30)
 # `last_used_at` is written at most this often, so that reads stay reads.
 LAST_USE_RESOLUTION = timedelta(hours=1)
-ALL_TOKENS = Token.objects.all()
+
+TokenRows = QuerySet[Token, tuple[Any, ...]]
+
+
+class ValidToken(NamedTuple):
+    """What authentication reads. Every request does, and a tuple costs less than a model."""
+
+    digest: str
+    user_id: UUID
+    last_used_at: datetime
+    extra_values: list[Any]
+
+
+def select_token_rows(*extra_columns: Subquery) -> TokenRows:
+    """Build a queryset for `find_valid_token`. `extra_columns` become its `extra_values`."""
+    return Token.objects.values_list("user_id", "last_used_at", *extra_columns)
+
+
+TOKEN_ROWS = select_token_rows()
 
 
 def hash_token_key(key: str) -> str:
@@ -25,24 +45,23 @@ def issue_token(*, user: User) -> str:
     return key
 
 
-def find_valid_token(*, key: str, tokens: QuerySet[Token] = ALL_TOKENS) -> Token | None:
+def find_valid_token(*, key: str, token_rows: TokenRows = TOKEN_ROWS) -> ValidToken | None:
     """Return the token for `key`, or None if it is expired or revoked."""
-    try:
-        token = tokens.get(digest=hash_token_key(key))
-    except Token.DoesNotExist:
-        return None
-    is_expired = timezone.now() - token.last_used_at >= TOKEN_IDLE_TIMEOUT
-    return None if is_expired else token
+    digest = hash_token_key(key)
+    for user_id, last_used_at, *extra_values in token_rows.filter(digest=digest):
+        if timezone.now() - last_used_at < TOKEN_IDLE_TIMEOUT:
+            return ValidToken(digest, user_id, last_used_at, extra_values)
+    return None
 
 
-def record_token_use(*, token: Token) -> None:
+def record_token_use(*, token: ValidToken) -> None:
     now = timezone.now()
     if now - token.last_used_at >= LAST_USE_RESOLUTION:
         Token.objects.filter(digest=token.digest).update(last_used_at=now)
 
 
-def revoke_token(*, token: Token) -> None:
-    token.delete()
+def revoke_token(*, token: ValidToken) -> None:
+    Token.objects.filter(digest=token.digest).delete()
     publish_tokens_revoked(user_id=token.user_id)
 
 

@@ -8,7 +8,7 @@ from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 from tarazu.accounts import pins, services, tokens
-from tarazu.accounts.models import Token, User
+from tarazu.accounts.models import User
 from tarazu.accounts.serializers import (
     PinSerializer,
     ProfileSerializer,
@@ -90,7 +90,7 @@ class SignOutView(APIView):
     @extend_schema(operation_id="signOut", request=None, responses={204: None, **describe_errors()})
     def post(self, request: Request) -> Response:
         """Revoke this request's token. Other devices stay signed in."""
-        tokens.revoke_token(token=cast(Token, request.auth))
+        tokens.revoke_token(token=cast(tokens.ValidToken, request.auth))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -1,4 +1,4 @@
-from typing import Any
+from typing import cast
 from uuid import UUID
 
 from django.http import HttpResponse, HttpResponseBase
@@ -12,7 +12,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from tarazu.accounts.authentication import BearerTokenAuthentication
-from tarazu.accounts.models import Token
+from tarazu.accounts.tokens import ValidToken, select_token_rows
 from tarazu.catalog.models import CategoryIcon, RateItem
 from tarazu.catalog.rendering import RenderedBody, render_areas, render_categories, render_rates
 from tarazu.catalog.revisions import REVISION_TOKENS
@@ -43,14 +43,13 @@ def create_revalidated_response(request: Request, body: RenderedBody) -> HttpRes
 class CachedCatalogView(APIView):
     """Reads the catalog revision with the token, so that a cached response costs one query."""
 
-    tokens = Token.objects.annotate(catalog_revision=CachedSubquery(REVISION_TOKENS))
+    token_rows = select_token_rows(CachedSubquery(REVISION_TOKENS))
 
     def get_authenticators(self) -> list[BaseAuthentication]:
-        return [BearerTokenAuthentication(self.tokens)]
+        return [BearerTokenAuthentication(self.token_rows)]
 
     def get_revision(self) -> UUID | None:
-        token: Any = self.request.auth
-        revision: UUID | None = token.catalog_revision
+        revision: UUID | None = cast(ValidToken, self.request.auth).extra_values[0]
         return revision
 
 
