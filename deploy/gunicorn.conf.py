@@ -1,5 +1,6 @@
 """gunicorn's settings. WEB_CONCURRENCY, in the environment, sets the number of workers."""
 
+import gc
 from importlib import import_module
 
 wsgi_app = "config.wsgi:application"
@@ -17,3 +18,5 @@ control_socket_disable = True
 def when_ready(server: object) -> None:
     """Import the views before forking. Django would do it in each worker's first request."""
     import_module("config.urls")
+    # A worker's garbage collection would otherwise write to the shared objects, and so copy them.
+    gc.freeze()

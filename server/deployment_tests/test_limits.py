@@ -31,7 +31,7 @@ def upload_rate_file(operator_client, name, content):
 
 @pytest.mark.parametrize("name", UNIT_BY_PROCESS)
 def test_process_memory_is_capped(stack, name):
-    process = psutil.Process(stack.processes[name].popen.pid)
+    process = psutil.Process(stack.processes[name].pid)
 
     assert process.rlimit(psutil.RLIMIT_DATA) == (512 * MEGABYTE, 512 * MEGABYTE)
 

@@ -55,7 +55,7 @@ def test_one_instance_serves_every_booking_while_the_other_is_down(
 
 def test_killed_workers_are_replaced(stack, api_client, order):
     for name in API_INSTANCES:
-        for worker in psutil.Process(stack.processes[name].popen.pid).children():
+        for worker in psutil.Process(stack.processes[name].pid).children():
             worker.kill()
 
     assert api_client.get(f"/orders/{order.id}").status_code == 200

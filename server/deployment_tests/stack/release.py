@@ -88,7 +88,7 @@ def read_example_environment() -> dict[str, str | None]:
 
 
 def read_unit_command(unit_name: str, directory: Path, port: int | None = None) -> list[str]:
-    """Return the unit's ExecStart command, under the memory limit that systemd would set."""
+    """Return the unit's ExecStart command, with the memory settings that systemd would apply."""
     unit = configparser.ConfigParser(interpolation=None)
     unit.read(
         DEPLOY_DIRECTORY / "systemd" / name for name in (unit_name, "tarazu-.service.d/common.conf")
@@ -100,4 +100,5 @@ def read_unit_command(unit_name: str, directory: Path, port: int | None = None) 
         # Stands in for Restart=always. Celery exits if a task ends across a Redis reconnection.
         command = f"sh -c 'while :; do {command}; sleep {unit['Service']['RestartSec']}; done'"
     limit_bytes = int(unit["Service"]["LimitDATA"].removesuffix("M")) * 1024 * 1024
-    return ["prlimit", f"--data={limit_bytes}", *shlex.split(command)]
+    variables = shlex.split(unit["Service"]["Environment"])
+    return ["env", *variables, "prlimit", f"--data={limit_bytes}", *shlex.split(command)]
