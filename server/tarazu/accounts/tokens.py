@@ -18,7 +18,7 @@ TokenRows = QuerySet[Token, tuple[Any, ...]]
 
 
 class ValidToken(NamedTuple):
-    """What authentication reads. Every request does, and a tuple costs less than a model."""
+    """The columns that authentication reads on every request. A tuple costs less than a model."""
 
     digest: str
     user_id: UUID
