@@ -16,12 +16,7 @@ export function AddressFormScreen({
 }: ScreenProps<'AddressForm'>): ReactElement {
   const { addressId, isForBooking } = route.params ?? {};
   const { t } = useTranslation();
-  const {
-    data: addresses,
-    error,
-    isFetching,
-    refetch,
-  } = useListAddressesQuery();
+  const { data: addresses, error, isError, refetch } = useListAddressesQuery();
   const address = addresses?.find(({ id }) => id === addressId);
   const header = {
     title: addressId
@@ -49,7 +44,7 @@ export function AddressFormScreen({
   if (!addresses) {
     return (
       <ScreenLayout header={header}>
-        {error && !isFetching ? (
+        {isError ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (
           <SkeletonList rowCount={4} />

@@ -19,18 +19,13 @@ export function AddressesScreen({
   navigation,
 }: ScreenProps<'Addresses'>): ReactElement {
   const { t } = useTranslation();
-  const {
-    data: addresses,
-    error,
-    isFetching,
-    refetch,
-  } = useListAddressesQuery();
+  const { data: addresses, error, isError, refetch } = useListAddressesQuery();
   const refresh = useRefresh(refetch);
   const [addressToDelete, setAddressToDelete] = useState<Address>();
 
   function renderContent(): ReactElement | ReactElement[] {
     if (!addresses) {
-      return error && !isFetching ? (
+      return isError ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
         <SkeletonList rowCount={3} leadingSize={sizes.largeTile} />

@@ -27,12 +27,7 @@ export function AddressSection({ isValidated }: SectionProps): ReactElement {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const { formatLabel, formatLine } = useAddressFormats();
-  const {
-    data: addresses,
-    error,
-    isFetching,
-    refetch,
-  } = useListAddressesQuery();
+  const { data: addresses, error, isError, refetch } = useListAddressesQuery();
   const areas = useAppSelector(selectAreas);
   const selectedId = useAppSelector(state => selectAddress(state)?.id);
   const addressError = useAppSelector(selectAddressError);
@@ -47,7 +42,7 @@ export function AddressSection({ isValidated }: SectionProps): ReactElement {
 
   function renderContent(): ReactElement {
     if (!addresses) {
-      return error && !isFetching ? (
+      return isError ? (
         <RequestErrorBanner error={error} onRetry={refetch} />
       ) : (
         <SkeletonList rowCount={1} />

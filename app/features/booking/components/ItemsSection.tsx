@@ -26,7 +26,7 @@ function CategoryPicker({ isValidated }: SectionProps): ReactElement {
   const {
     data: categories,
     error,
-    isFetching,
+    isError,
     refetch,
   } = useListCategoriesQuery();
   const selectedIds = useAppSelector(
@@ -35,7 +35,7 @@ function CategoryPicker({ isValidated }: SectionProps): ReactElement {
   );
 
   if (!categories) {
-    return error && !isFetching ? (
+    return isError ? (
       <RequestErrorBanner error={error} onRetry={refetch} />
     ) : (
       <SkeletonList rowCount={2} />

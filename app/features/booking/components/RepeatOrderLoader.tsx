@@ -24,7 +24,7 @@ export function RepeatOrderLoader({ orderId, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasDraft = useAppSelector(selectHasDraft);
-  const { data: order, error, isFetching, refetch } = useGetOrderQuery(orderId);
+  const { data: order, error, isError, refetch } = useGetOrderQuery(orderId);
 
   useEffect(() => {
     if (order && !hasDraft) {
@@ -37,7 +37,7 @@ export function RepeatOrderLoader({ orderId, onDone }: Props): ReactElement {
     <ScreenLayout
       header={{ title: t('common.bookPickup'), variant: 'compact' }}
     >
-      {!order && error && !isFetching ? (
+      {!order && isError ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
         <SkeletonList rowCount={4} leadingSize={sizes.smallTile} />
