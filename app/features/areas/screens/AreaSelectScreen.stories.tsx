@@ -1,6 +1,7 @@
 import type { Meta } from '@storybook/react-native-web-vite';
 import { screen } from 'storybook/test';
 
+import { createButtonPlay } from '@app/testing/createButtonPlay';
 import { neverReply, refuse } from '@app/testing/createMockServer';
 import { ScreenStory } from '@app/testing/ScreenStory';
 
@@ -20,11 +21,7 @@ function createStory(scenario) {
   return { args: { scenario: { ...firstUse, ...scenario } } };
 }
 
-async function pressLocate({ loaded: { t }, userEvent }) {
-  await userEvent.click(
-    await screen.findByRole('button', { name: t('areas.locate') }),
-  );
-}
+const pressLocate = createButtonPlay('areas.locate');
 
 function createLocationStory(result) {
   return {

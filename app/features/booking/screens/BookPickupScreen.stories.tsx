@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { screen } from 'storybook/test';
 
+import { createButtonPlay } from '@app/testing/createButtonPlay';
 import { neverReply, refuse } from '@app/testing/createMockServer';
 import {
   areas,
@@ -184,11 +185,7 @@ export const AlreadySubmitted = createSubmitStory(
 
 export const DiscardPrompt: Story = {
   ...createStory(),
-  play: async ({ loaded: { t }, userEvent }) => {
-    await userEvent.click(
-      await screen.findByRole('button', { name: t('booking.discard.action') }),
-    );
-  },
+  play: createButtonPlay('booking.discard.action'),
 };
 
 export const BookAgain = createStory(repeatScenario);

@@ -1,6 +1,6 @@
 import type { Meta } from '@storybook/react-native-web-vite';
-import { screen } from 'storybook/test';
 
+import { createButtonPlay } from '@app/testing/createButtonPlay';
 import { neverReply } from '@app/testing/createMockServer';
 import { ScreenStory } from '@app/testing/ScreenStory';
 
@@ -14,13 +14,7 @@ export default {
 function createWithdrawStory(scenario) {
   return {
     args: { scenario: { ...deletionPending, ...scenario } },
-    play: async ({ loaded: { t }, userEvent }) => {
-      await userEvent.click(
-        await screen.findByRole('button', {
-          name: t('profile.pending.withdraw'),
-        }),
-      );
-    },
+    play: createButtonPlay('profile.pending.withdraw'),
   };
 }
 
