@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 from tarazu.areas.tests.factories import AreaFactory
 from tarazu.catalog.serializers import AreaSerializer
 from tarazu.common.tests.helpers import count_queries
@@ -56,6 +58,18 @@ def test_edit_replaces_the_cached_body(api_client):
     area.save()
 
     assert api_client.get("/areas").json()[0]["name"] == "Hebbal"
+
+
+def test_edit_publishes_a_live_update(db, django_capture_on_commit_callbacks):
+    area = AreaFactory()
+
+    with (
+        patch("tarazu.catalog.revisions.publish_rates_changed") as publish_rates_changed,
+        django_capture_on_commit_callbacks(execute=True),
+    ):
+        area.save()
+
+    publish_rates_changed.assert_called_once_with()
 
 
 def test_query_count_is_the_same_for_1_and_50_areas(api_client):
