@@ -48,6 +48,10 @@ def get_active_area(area_id: UUID) -> Area:
     area = Area.objects.filter(id=area_id).first()
     if area is None:
         raise FieldError("areaId", "does_not_exist")
-    if not area.is_active:
-        raise ServiceError(ErrorCode.AREA_INACTIVE, f"Area {area_id} is not active.")
+    require_active_area(area)
     return area
+
+
+def require_active_area(area: Area) -> None:
+    if not area.is_active:
+        raise ServiceError(ErrorCode.AREA_INACTIVE, f"Area {area.id} is not active.")

@@ -7,6 +7,7 @@ from import_export.formats.base_formats import CSV, XLSX
 from tablib import Dataset
 
 from tarazu.accounts.models import User
+from tarazu.accounts.services import lock_user
 from tarazu.catalog.models import PendingRateFile, RateItem
 from tarazu.catalog.rate_files.errors import RateFileError
 from tarazu.catalog.rate_files.preview import ImportedRate
@@ -36,7 +37,7 @@ def import_rate_file(*, file_name: str, content: bytes, author: User | None) -> 
 def save_pending_file(*, uploader: User, file_name: str, content: bytes) -> PendingRateFile:
     """Replace the uploader's pending file. Its new id keeps an older preview from applying it."""
     # Without this lock, two parallel uploads would both insert a row for `uploader`.
-    User.objects.select_for_update(no_key=True).get(id=uploader.id)
+    lock_user(user_id=uploader.id)
     PendingRateFile.objects.filter(uploader=uploader).delete()
     return PendingRateFile.objects.create(uploader=uploader, name=file_name, content=content)
 

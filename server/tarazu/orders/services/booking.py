@@ -10,9 +10,8 @@ from uuid import UUID
 from django.db import transaction
 
 from tarazu.accounts.models import User
-from tarazu.accounts.services import lock_user
+from tarazu.accounts.services import lock_user, require_active_area
 from tarazu.addresses.services import lock_address
-from tarazu.areas.models import Area
 from tarazu.catalog.models import Category
 from tarazu.common.errors import ErrorCode, FieldError, ServiceError
 from tarazu.common.jobs import enqueue_on_commit
@@ -63,7 +62,7 @@ def create_order(
     require_no_deletion_request(user)
     draft = lock_live_draft(user=user, draft_id=draft_id)
     address = lock_address(user=user, address_id=address_id)
-    _require_active_area(address.area)
+    require_active_area(address.area)
     _require_open_order_allowed(user)
     _require_active_categories(items)
 
@@ -90,11 +89,6 @@ def _compute_digest(
     weights = sorted((item["category_id"], item["est_weight_kg"]) for item in items)
     content = [sorted(photo_ids), weights, address_id, slot_start.timestamp(), notes]
     return hashlib.sha256(encode_json(content)).hexdigest()
-
-
-def _require_active_area(area: Area) -> None:
-    if not area.is_active:
-        raise ServiceError(ErrorCode.AREA_INACTIVE, f"Area {area.id} is not active.")
 
 
 def _require_open_order_allowed(user: User) -> None:
