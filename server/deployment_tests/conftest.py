@@ -37,7 +37,7 @@ def stack(django_db_blocker):
 
 @pytest.hookimpl(wrapper=True)
 def pytest_runtest_makereport(item):
-    """Add the end of each log to a failure's report, because the logs go with the stack."""
+    """Add the end of each log to a failure's report, because the stack deletes its logs."""
     report = yield
     if report.failed and (stack := item.funcargs.get("stack")):
         for path in sorted(stack.log_directory.iterdir()):

@@ -97,7 +97,7 @@ def read_unit_command(unit_name: str, directory: Path, port: int | None = None) 
     for path in ("/srv/tarazu", "/var/lib/tarazu"):
         command = command.replace(path, str(directory))
     if unit_name == "tarazu-worker.service":
-        # Stands in for Restart=always. Celery exits if a task ends across a Redis reconnection.
+        # Emulates Restart=always. Celery exits if a task ends across a Redis reconnection.
         command = f"sh -c 'while :; do {command}; sleep {unit['Service']['RestartSec']}; done'"
     limit_bytes = int(unit["Service"]["LimitDATA"].removesuffix("M")) * 1024 * 1024
     variables = shlex.split(unit["Service"]["Environment"])
